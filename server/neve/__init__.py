@@ -1,0 +1,1 @@
+"""The Névé server."""

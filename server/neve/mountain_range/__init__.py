@@ -1,0 +1,1 @@
+"""Settings of the one mountain range that a deployment serves."""

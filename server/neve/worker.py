@@ -1,0 +1,5 @@
+"""Entry point of Celery: `celery --app neve.worker worker --beat`."""
+
+from neve.app import create_app
+
+celery = create_app().extensions["celery"]

@@ -1,0 +1,53 @@
+import json
+
+import pytest
+from click.testing import CliRunner
+
+from neve.mountain_range.commands import cli
+from tests.mountain_range.builders import build_range_settings
+
+
+def write_settings(directory, **overrides):
+    path = directory / "range.json"
+    path.write_text(json.dumps(build_range_settings(**overrides)))
+    return str(path)
+
+
+def test_range_is_null_before_import(client):
+    assert client.get("/range").json["range"] is None
+
+
+def test_imported_settings_reach_the_api(cli_runner, client, tmp_path):
+    cli_runner.invoke(cli, ["import", write_settings(tmp_path, name="Chic-Chocs")])
+
+    assert client.get("/range").json["range"]["name"] == "Chic-Chocs"
+
+
+def test_second_import_replaces_the_settings(cli_runner, client, tmp_path, mountain_range):
+    cli_runner.invoke(cli, ["import", write_settings(tmp_path, alpine_elevation_m=1000)])
+
+    assert client.get("/range").json["range"]["alpine_elevation_m"] == 1000
+
+
+def test_dry_run_prints_the_settings_without_an_application(tmp_path):
+    result = CliRunner().invoke(cli, ["import", write_settings(tmp_path), "--dry-run"])
+
+    assert json.loads(result.stdout)["time_zone"] == "America/Toronto"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_message"),
+    [
+        ({"time_zone": "Eastern"}, "time_zone: Expected an IANA time zone name, got 'Eastern'."),
+        ({"bounds": [-62, 48, -63, 49]}, "bounds: Expected west, south, east, north"),
+        ({"alpine_elevation_m": 700}, "alpine_elevation_m: Must be above treeline_elevation_m."),
+        (
+            {"forecast_area": {"type": "Polygon", "coordinates": [[[0, 0]]]}},
+            "forecast_area: Invalid polygon coordinates",
+        ),
+    ],
+)
+def test_import_names_the_invalid_field(tmp_path, overrides, expected_message):
+    result = CliRunner().invoke(cli, ["import", write_settings(tmp_path, **overrides)])
+
+    assert expected_message in result.stderr
