@@ -1,0 +1,62 @@
+import { format } from 'date-fns/format';
+import { enCA } from 'date-fns/locale/en-CA';
+import { frCA } from 'date-fns/locale/fr-CA';
+import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone } from 'date-fns-tz';
+
+import { DAY_MS, getEpochMs, HOUR_MS, MINUTE_MS } from './time';
+
+const CONVENTIONS = {
+  en: {
+    locale: enCA,
+    timePattern: 'HH:mm',
+    datePatterns: {
+      weekday: 'EEE',
+      weekdayLong: 'EEEE',
+      weekdayDay: 'EEE d',
+      monthDay: 'MMM d',
+      short: 'EEE MMM d',
+      long: 'MMMM d, yyyy',
+    },
+    dayUnit: 'd',
+    formatElapsed: (duration) => `${duration} ago`,
+  },
+  fr: {
+    locale: frCA,
+    timePattern: "H'\u00A0h\u00A0'mm",
+    datePatterns: {
+      weekday: 'EEE',
+      weekdayLong: 'EEEE',
+      weekdayDay: 'EEE d',
+      monthDay: 'd MMM',
+      short: 'EEE d MMM',
+      long: 'd MMMM yyyy',
+    },
+    dayUnit: 'j',
+    formatElapsed: (duration) => `il y a ${duration}`,
+  },
+};
+
+function formatDuration(durationMs, dayUnit) {
+  if (durationMs < HOUR_MS) return `${Math.max(1, Math.floor(durationMs / MINUTE_MS))}\u00A0min`;
+  if (durationMs < 2 * DAY_MS) return `${Math.floor(durationMs / HOUR_MS)}\u00A0h`;
+  return `${Math.floor(durationMs / DAY_MS)}\u00A0${dayUnit}`;
+}
+
+/** `dateStyle` is a key of `datePatterns`. */
+export function createTimeFormatters(language, timeZone) {
+  const { locale, timePattern, datePatterns, dayUnit, formatElapsed } = CONVENTIONS[language];
+  const formatInstant = (instant, pattern) =>
+    formatInTimeZone(instant, timeZone, pattern, { locale });
+
+  return {
+    formatTime: (instant) => formatInstant(instant, timePattern),
+    formatWeekdayTime: (instant) => formatInstant(instant, `EEE ${timePattern}`),
+    formatTimeZone: (instant) => formatInstant(instant, 'zzz'),
+    formatDate: (instant, dateStyle = 'short') => formatInstant(instant, datePatterns[dateStyle]),
+    formatCalendarDate: (calendarDate, dateStyle = 'short') =>
+      format(parseISO(calendarDate), datePatterns[dateStyle], { locale }),
+    formatAge: (instant, nowMs) =>
+      formatElapsed(formatDuration(nowMs - getEpochMs(instant), dayUnit)),
+  };
+}

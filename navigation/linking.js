@@ -1,0 +1,38 @@
+export const linking = {
+  prefixes: ['neve://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Conditions: '',
+          Map: 'map',
+          Routes: 'routes',
+          Guide: 'guide',
+          More: 'more',
+        },
+      },
+      Bulletin: 'bulletin',
+      Weather: 'weather',
+      SnowReport: 'snow-report',
+      Reports: 'reports',
+      ReportDetail: 'reports/:reportId',
+      Webcams: 'webcams',
+      WebcamDetail: 'webcams/:webcamId',
+      Stations: 'stations',
+      StationDetail: 'stations/:stationId',
+      Closures: 'closures',
+      RouteDetail: 'routes/:routeId',
+      RouteBulletin: 'routes/:routeId/bulletin',
+      GuideChapter: 'guide/chapters/:chapter',
+      GuidePage: 'guide/pages/:pageId',
+      OfflineMaps: 'offline-maps',
+      Paywall: 'subscription',
+      Settings: 'settings',
+      Emergency: 'emergency',
+      About: 'about',
+      Terms: 'terms',
+      Privacy: 'privacy',
+    },
+  },
+};

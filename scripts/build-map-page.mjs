@@ -1,0 +1,1 @@
+// Bundles map-page/ into map-page/build/page.json.

@@ -1,0 +1,4 @@
+/** Fetches byte ranges of `/files/{key}`. */
+export function createFileClient({ baseUrl, fetch }) {
+  return { baseUrl, fetch };
+}

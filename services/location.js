@@ -1,0 +1,29 @@
+import * as Location from 'expo-location';
+
+/** @typedef {{ point: [number, number], accuracyMeters: number | null, timeMs: number }} Fix */
+
+/** @returns {Fix} */
+function convertToFix({ coords, timestamp }) {
+  return {
+    point: [coords.longitude, coords.latitude],
+    accuracyMeters: coords.accuracy,
+    timeMs: timestamp,
+  };
+}
+
+const FIX_OPTIONS = { accuracy: Location.Accuracy.High };
+
+export const deviceLocation = {
+  /** Resolves to 'granted', 'denied' or 'undetermined' without prompting. */
+  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
+
+  /** Calls `listener(fix)` on each fix. Resolves to the function that stops the GPS. */
+  async watchPosition(listener) {
+    const subscription = await Location.watchPositionAsync(FIX_OPTIONS, (position) =>
+      listener(convertToFix(position)),
+    );
+    return () => subscription.remove();
+  },
+};
