@@ -1,0 +1,10 @@
+export const browserSharing = {
+  shareText: (message) => navigator.clipboard.writeText(message),
+
+  async shareFile({ fileName, text, mimeType }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+};

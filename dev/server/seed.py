@@ -1,0 +1,28 @@
+"""Loads the sample range through the functions that the operator commands call."""
+
+from dev.server.environment import SAMPLE_RANGE_DIRECTORY
+from dev.server.seeds.editors import seed_editors
+from dev.server.seeds.feeds import seed_feeds
+from dev.server.seeds.guide import seed_guide
+from dev.server.seeds.publications import seed_current_publications
+from dev.server.seeds.routes import seed_routes
+from dev.server.seeds.terrain import seed_terrain
+from neve.extensions import db
+from neve.mountain_range.importer import parse_range_settings
+from neve.mountain_range.service import find_range, require_range, save_range
+
+
+def seed_database() -> None:
+    """Seed an empty database, then renew the sample range's dated content."""
+    settings = parse_range_settings((SAMPLE_RANGE_DIRECTORY / "range.json").read_bytes())
+    seed_editors()
+    if find_range() is None:
+        save_range(settings)
+        seed_terrain()
+        seed_routes()
+        seed_guide()
+        seed_feeds()
+    # A database that holds another range must never receive an invented bulletin.
+    if require_range().name == settings["name"]:
+        seed_current_publications()
+    db.session.commit()

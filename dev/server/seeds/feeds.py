@@ -1,0 +1,2 @@
+def seed_feeds() -> None:
+    """Load this part of the sample range."""

@@ -1,0 +1,2 @@
+def seed_current_publications() -> None:
+    """Load this part of the sample range."""

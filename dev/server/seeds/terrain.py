@@ -1,0 +1,2 @@
+def seed_terrain() -> None:
+    """Load this part of the sample range."""

@@ -1,0 +1,5 @@
+"""Entry point of the development Celery worker."""
+
+from dev.server.app import create_dev_app
+
+celery = create_dev_app().extensions["celery"]

@@ -1,0 +1,3 @@
+export function createFileServerStandIn() {
+  return { fetch: async () => ({ status: 404 }) };
+}

@@ -1,0 +1,3 @@
+export function createMapPageStandIn() {
+  return { MapHost: () => null };
+}
