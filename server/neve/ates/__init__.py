@@ -1,0 +1,1 @@
+"""Zones rated on the Avalanche Terrain Exposure Scale."""

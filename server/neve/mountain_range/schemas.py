@@ -8,6 +8,7 @@ from shapely.geometry import shape
 
 from neve.api.schemas import AreaSchema, ResponseSchema, create_bounds_field
 from neve.database import JsonObject
+from neve.maps.schemas import RangeMapSchema
 
 
 class EmergencyContactSchema(Schema):
@@ -73,5 +74,9 @@ class RangeSettingsSchema(Schema):
             raise ValidationError("Must be above treeline_elevation_m.", "alpine_elevation_m")
 
 
+class RangeSchema(RangeSettingsSchema):
+    map = fields.Nested(RangeMapSchema, required=True, allow_none=True)
+
+
 class RangeResponseSchema(ResponseSchema):
-    range = fields.Nested(RangeSettingsSchema, required=True, allow_none=True)
+    range = fields.Nested(RangeSchema, required=True, allow_none=True)

@@ -1,0 +1,1 @@
+"""Sectors: the areas that the app downloads."""
