@@ -1,0 +1,1 @@
+"""Readers of GPX, KML, KMZ and GeoJSON files."""

@@ -1,0 +1,1 @@
+"""Image processing, and the captioned photos of routes and guidebook pages."""
