@@ -22,7 +22,7 @@ def parse_geojson(content: bytes) -> list[Feature]:
     try:
         document = json.loads(content)
     except (ValueError, RecursionError) as error:
-        raise InputError(f"The file is not valid JSON: {error}.") from error
+        raise InputError("The file is not valid JSON: %(cause)s.", cause=error) from error
     if not isinstance(document, dict) or "type" not in document:
         raise InputError("The file is JSON but not GeoJSON: it has no `type` member.")
     try:
@@ -39,7 +39,7 @@ def parse_geojson(content: bytes) -> list[Feature]:
         RecursionError,
         ShapelyError,
     ) as error:
-        raise InputError(f"The file is not valid GeoJSON: {error!r}.") from error
+        raise InputError("The file is not valid GeoJSON: %(cause)s.", cause=repr(error)) from error
 
 
 def _list_feature_members(document: dict[str, Any]) -> list[dict[str, Any]]:
@@ -53,7 +53,9 @@ def _create_transformer(crs: dict[str, Any] | None) -> Transformer | None:
         return None
     crs_name = crs["properties"]["name"]
     epsg_match = re.search(r"EPSG\b.*\b(\d+)$", crs_name, re.IGNORECASE)
-    error = InputError(f"Unknown coordinate system {crs_name}. Export in WGS 84 (EPSG:4326).")
+    error = InputError(
+        "Unknown coordinate system %(name)s. Export in WGS 84 (EPSG:4326).", name=crs_name
+    )
     if epsg_match is None:
         raise error
     try:

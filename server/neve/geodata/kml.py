@@ -98,7 +98,8 @@ def _parse_tuple(text: str) -> Position:
     values = text.split(",")
     if len(values) > MAX_TUPLE_LENGTH:
         raise InputError(
-            f"A KML position has {len(values)} values. Expected longitude,latitude[,altitude] "
-            "with decimal points, and spaces between positions."
+            "A KML position has %(count)s values. Expected longitude,latitude[,altitude] "
+            "with decimal points, and spaces between positions.",
+            count=len(values),
         )
     return parse_position(values)

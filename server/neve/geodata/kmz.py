@@ -16,7 +16,9 @@ def extract_kml_documents(content: bytes) -> list[bytes]:
             _validate_members(members)
             return [_read_member(archive, member) for member in members]
     except (BadZipFile, zlib.error, EOFError, RuntimeError) as error:
-        raise InputError(f"The file is not a readable KMZ archive: {error}.") from error
+        raise InputError(
+            "The file is not a readable KMZ archive: %(cause)s.", cause=error
+        ) from error
 
 
 def _is_kml_document(member: ZipInfo) -> bool:
@@ -27,7 +29,9 @@ def _validate_members(members: list[ZipInfo]) -> None:
     if not members:
         raise InputError("The KMZ archive holds no KML document.")
     if sum(member.file_size for member in members) > MAX_UNPACKED_SIZE_MB * 1_000_000:
-        raise InputError(f"The KMZ archive unpacks to more than {MAX_UNPACKED_SIZE_MB} MB.")
+        raise InputError(
+            "The KMZ archive unpacks to more than %(limit)s MB.", limit=MAX_UNPACKED_SIZE_MB
+        )
 
 
 def _read_member(archive: ZipFile, member: ZipInfo) -> bytes:

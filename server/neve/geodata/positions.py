@@ -23,4 +23,4 @@ def parse_position(values: Sequence[Any]) -> Position:
 
 def _create_position_error(values: Sequence[Any]) -> InputError:
     position = str(values)[:MAX_QUOTED_LENGTH]
-    return InputError(f"Expected a longitude and a latitude, got {position}.")
+    return InputError("Expected a longitude and a latitude, got %(position)s.", position=position)

@@ -18,7 +18,7 @@ from neve.geodata.limits import MAX_FILE_SIZE_MB, MAX_POINT_COUNT
 def read_features(content: bytes, file_name: str) -> list[Feature]:
     """Return the features that have a geometry. The extension of `file_name` selects the format."""
     if len(content) > MAX_FILE_SIZE_MB * 1_000_000:
-        raise InputError(f"The file is larger than {MAX_FILE_SIZE_MB} MB.")
+        raise InputError("The file is larger than %(limit)s MB.", limit=MAX_FILE_SIZE_MB)
     if not content.strip():
         raise InputError("The file is empty.")
     features = _parse_features(content, file_name)
@@ -35,14 +35,14 @@ def _parse_features(content: bytes, file_name: str) -> list[Feature]:
         # Safari appends ".xml" to the name of a downloaded GPX or KML file.
         case ".gpx" | ".kml" | ".xml":
             return _parse_xml_features(_parse_xml(content))
-    raise InputError(f"Expected a GPX, KML, KMZ or GeoJSON file, got {file_name}.")
+    raise InputError("Expected a GPX, KML, KMZ or GeoJSON file, got %(name)s.", name=file_name)
 
 
 def _parse_xml(content: bytes) -> Element:
     try:
         return ElementTree.fromstring(content.lstrip())
     except (ParseError, ValueError, LookupError) as error:
-        raise InputError(f"The file is not valid XML: {error}.") from error
+        raise InputError("The file is not valid XML: %(cause)s.", cause=error) from error
 
 
 def _parse_xml_features(root: Element) -> list[Feature]:
@@ -51,16 +51,21 @@ def _parse_xml_features(root: Element) -> list[Feature]:
         return parse_gpx(root)
     if root_name == "kml":
         return parse_kml([root])
-    raise InputError(f"Expected the root element gpx or kml, got {root_name}.")
+    raise InputError("Expected the root element gpx or kml, got %(name)s.", name=root_name)
 
 
 def _validate_coordinates(features: list[Feature]) -> None:
     positions = shapely.get_coordinates([feature.geometry for feature in features])
     if len(positions) > MAX_POINT_COUNT:
-        raise InputError(f"The file has {len(positions)} points; the limit is {MAX_POINT_COUNT}.")
+        raise InputError(
+            "The file has %(count)s points; the limit is %(limit)s.",
+            count=len(positions),
+            limit=MAX_POINT_COUNT,
+        )
     invalid_positions = positions[~(abs(positions) <= (180, 90)).all(axis=1)]
     if len(invalid_positions):
         raise InputError(
-            f"The position {invalid_positions[0].tolist()} is not a longitude and a latitude. "
-            "Export in WGS 84 (EPSG:4326)."
+            "The position %(position)s is not a longitude and a latitude. "
+            "Export in WGS 84 (EPSG:4326).",
+            position=invalid_positions[0].tolist(),
         )

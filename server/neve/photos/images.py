@@ -42,18 +42,20 @@ def store_image(
 
 def _decode_image(content: bytes, max_side_px: int) -> Image.Image:
     if len(content) > MAX_IMAGE_SIZE_MB * 1_000_000:
-        raise InputError(f"The image is larger than {MAX_IMAGE_SIZE_MB} MB.")
+        raise InputError("The image is larger than %(limit)s MB.", limit=MAX_IMAGE_SIZE_MB)
     try:
         image = Image.open(BytesIO(content), formats=INPUT_FORMATS)
         if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
         return _normalize_image(image, max_side_px)
     except Image.DecompressionBombError as error:
-        raise InputError(f"The image has more than {MAX_IMAGE_MEGAPIXELS} megapixels.") from error
+        raise InputError(
+            "The image has more than %(limit)s megapixels.", limit=MAX_IMAGE_MEGAPIXELS
+        ) from error
     except UnidentifiedImageError as error:
         raise InputError("The file is not a JPEG, PNG, WebP, HEIC or GIF image.") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
-        raise InputError(f"The image is damaged: {error}.") from error
+        raise InputError("The image is damaged: %(cause)s.", cause=error) from error
 
 
 def _normalize_image(image: Image.Image, max_side_px: int) -> Image.Image:

@@ -1,0 +1,1 @@
+"""Ascent and descent routes."""
