@@ -1,0 +1,1 @@
+"""Automated weather stations and their recent readings."""

@@ -1,0 +1,1 @@
+"""What the polled sources share: HTTP requests, scheduling and status."""

@@ -1,0 +1,32 @@
+"""Decides which IP addresses an outgoing request can use."""
+
+from ipaddress import IPv4Address, IPv6Address, ip_address
+from socket import SOCK_STREAM, getaddrinfo
+
+from neve.errors import InputError
+
+
+def resolve_permitted_addresses(hostname: str, *, allow_private: bool) -> list[str]:
+    """Return the addresses of `hostname`, or raise an InputError if any of them is refused."""
+    try:
+        records = getaddrinfo(hostname, None, type=SOCK_STREAM)
+    except (OSError, UnicodeError) as error:
+        raise InputError(f"The host {hostname} was not found.") from error
+
+    addresses = [_parse_address(str(socket_address[0])) for *_, socket_address in records]
+    if any(_is_always_refused(address) for address in addresses):
+        raise InputError(f"The host {hostname} has a link-local or reserved address.")
+    if not allow_private and not all(address.is_global for address in addresses):
+        raise InputError(f"A redirect or link to the private host {hostname} is not followed.")
+    return [str(address) for address in addresses]
+
+
+def _parse_address(text: str) -> IPv4Address | IPv6Address:
+    address = ip_address(text)
+    return getattr(address, "ipv4_mapped", None) or address
+
+
+def _is_always_refused(address: IPv4Address | IPv6Address) -> bool:
+    # The reserved IPv6 blocks include the NAT64 prefix, which can embed any IPv4 address.
+    is_reserved = address.is_reserved and not address.is_loopback
+    return address.is_link_local or address.is_multicast or address.is_unspecified or is_reserved

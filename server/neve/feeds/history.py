@@ -1,0 +1,19 @@
+"""The time window and retention of webcam frames and station readings."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, func, or_, select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from neve.clock import get_current_time
+
+HISTORY_WINDOW = timedelta(hours=24)
+HISTORY_RETENTION = timedelta(hours=48)
+
+
+def build_recent_condition(
+    source_id: InstrumentedAttribute[str], time: InstrumentedAttribute[datetime], max_age: timedelta
+) -> ColumnElement[bool]:
+    """Match the rows within `max_age`, and the latest row of each source however old it is."""
+    latest_rows = select(source_id, func.max(time)).group_by(source_id).correlate(None)
+    return or_(time >= get_current_time() - max_age, tuple_(source_id, time).in_(latest_rows))

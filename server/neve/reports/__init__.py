@@ -1,0 +1,1 @@
+"""Field reports of the Mountain Information Network."""

@@ -1,0 +1,1 @@
+"""The public forecast of Environment and Climate Change Canada."""
