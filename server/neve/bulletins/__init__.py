@@ -1,0 +1,1 @@
+"""Avalanche bulletins: drafts, immutable revisions and the end of the season."""

@@ -1,0 +1,1 @@
+"""Weather forecasts that staff issue for the summits."""

@@ -1,0 +1,1 @@
+"""Imports forecast products of Avalanche Canada."""

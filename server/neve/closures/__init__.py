@@ -1,0 +1,1 @@
+"""Dated notices that close a sector or a route."""

@@ -1,0 +1,1 @@
+"""Daily snow measurements that staff publish."""
