@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import App from '../App';
 import { createDevServices } from './createDevServices';
+import DevPanel from './panel/DevPanel';
 import { createSwitches } from './standIns/switches';
 
 const SWITCHES_STORAGE_KEY = 'dev/switches';
@@ -23,7 +24,13 @@ function DevRoot() {
   useEffect(() => {
     createDevEnvironment().then(setEnvironment);
   }, []);
-  return environment && <App services={environment.services} />;
+  if (!environment) return null;
+  return (
+    <>
+      <App services={environment.services} />
+      <DevPanel {...environment} />
+    </>
+  );
 }
 
 registerRootComponent(DevRoot);
