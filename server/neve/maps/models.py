@@ -14,8 +14,8 @@ class ArchiveColumns:
     elevation_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
     slope_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
     vector_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
-    # Archive name to {"min_zoom": ..., "max_zoom": ...}.
-    zoom_ranges: Mapped[JsonObject]
+    # Archive name to {"size_bytes": ..., "min_zoom": ..., "max_zoom": ...}.
+    archive_properties: Mapped[JsonObject]
 
     @property
     def archive_keys(self) -> dict[str, str]:
@@ -24,7 +24,8 @@ class ArchiveColumns:
     @property
     def archives(self) -> JsonObject:
         return {
-            name: {"key": key, **self.zoom_ranges[name]} for name, key in self.archive_keys.items()
+            name: {"key": key, **self.archive_properties[name]}
+            for name, key in self.archive_keys.items()
         }
 
 

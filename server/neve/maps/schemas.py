@@ -7,6 +7,7 @@ class ArchiveSchema(Schema):
     """A PMTiles archive, served at /files/{key}."""
 
     key = fields.String(required=True)
+    size_bytes = fields.Integer(required=True)
     min_zoom = fields.Integer(required=True)
     max_zoom = fields.Integer(required=True)
 

@@ -17,7 +17,7 @@ def create_archive_columns() -> list[sa.Column]:
         create_key_column("elevation_key"),
         create_key_column("slope_key"),
         create_key_column("vector_key"),
-        sa.Column("zoom_ranges", JSONB(), nullable=False),
+        sa.Column("archive_properties", JSONB(), nullable=False),
     ]
 
 
