@@ -10,6 +10,7 @@ from neve.database import JsonObject
 
 LANGUAGES = ("fr", "en")
 DAY_COUNT = 3
+MAX_PROBLEM_COUNT = 5
 DANGER_LEVELS = (1, 2, 3, 4, 5)
 UNRATED_REASONS = ("no_rating", "early_season", "spring")
 CONFIDENCE_LEVELS = ("low", "moderate", "high")
@@ -58,8 +59,7 @@ def get_day_date(day: JsonObject) -> date:
 
 
 def build_empty_content() -> JsonObject:
-    texts = {f"{name}_{language}": "" for name in TEXT_NAMES for language in LANGUAGES}
-    return {**texts, "confidence": None, "days": [], "problems": []}
+    return clear_texts({"confidence": None, "days": [], "problems": []}, *TEXT_NAMES)
 
 
 def has_danger_level(content: JsonObject) -> bool:
@@ -91,3 +91,7 @@ def copy_language(target: JsonObject, source: JsonObject, language: str) -> Json
         for problem, source_problem in zip(target["problems"], source["problems"], strict=True)
     ]
     return target | texts | {"problems": problems}
+
+
+def clear_texts(content: JsonObject, *names: str) -> JsonObject:
+    return content | {f"{name}_{language}": "" for name in names for language in LANGUAGES}

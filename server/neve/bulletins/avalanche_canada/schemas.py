@@ -6,7 +6,7 @@ from typing import Any
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
 from neve.bulletins.avalanche_canada.html_text import convert_html_to_text
-from neve.bulletins.content import DAY_COUNT, PROBLEM_TYPES, SIZES
+from neve.bulletins.content import DAY_COUNT, MAX_PROBLEM_COUNT, PROBLEM_TYPES, SIZES
 from neve.cells import ASPECTS, format_cell
 
 OFF_SEASON = "off_season"
@@ -124,7 +124,12 @@ class ReportSchema(FeedSchema):
         required=True,
         validate=validate.Length(1, DAY_COUNT),
     )
-    problems = fields.List(fields.Nested(ProblemSchema), required=True, allow_none=True)
+    problems = fields.List(
+        fields.Nested(ProblemSchema),
+        required=True,
+        allow_none=True,
+        validate=validate.Length(max=MAX_PROBLEM_COUNT),
+    )
     advice = fields.List(fields.String(), data_key="terrainAndTravelAdvice", load_default=None)
 
 
