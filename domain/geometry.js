@@ -40,6 +40,21 @@ export function getBoundsCenter([west, south, east, north]) {
   return [(west + east) / 2, (south + north) / 2];
 }
 
+export function getBoundsRing([west, south, east, north]) {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
+export function doBoundsOverlap([west, south, east, north], otherBounds) {
+  const [otherWest, otherSouth, otherEast, otherNorth] = otherBounds;
+  return west < otherEast && east > otherWest && south < otherNorth && north > otherSouth;
+}
+
 export function isPointInBounds([longitude, latitude], [west, south, east, north]) {
   return longitude >= west && longitude <= east && latitude >= south && latitude <= north;
 }
