@@ -1,0 +1,98 @@
+import { LngLat, MercatorCoordinate } from 'maplibre-gl';
+
+import { getBoundsCenter } from '../domain/geometry';
+import { skipRepeatedValues } from './skipRepeatedValues';
+
+const WORLD_SIZE_PIXELS = 512;
+const MAX_ZOOM = 17;
+const MAX_FIT_ZOOM = 15;
+const PITCH_3D_DEGREES = 60;
+const MAX_PITCH_DEGREES = 72;
+const MOVE_DURATION_MS = 600;
+
+const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
+
+/** Returns the zooms at which `bounds` spans the viewport's width and its height. */
+function getSpanningZooms([west, south, east, north]) {
+  const southWest = MercatorCoordinate.fromLngLat([west, south]);
+  const northEast = MercatorCoordinate.fromLngLat([east, north]);
+  return [
+    Math.log2(innerWidth / WORLD_SIZE_PIXELS / (northEast.x - southWest.x)),
+    Math.log2(innerHeight / WORLD_SIZE_PIXELS / (southWest.y - northEast.y)),
+  ].map((zoom) => clampValue(zoom, 0, MAX_ZOOM));
+}
+
+/** Returns the map's camera options. Without `camera`, the range fills the viewport. */
+export function getCameraOptions({ bounds, archives }, camera) {
+  const [west, south, east, north] = bounds;
+  const minTileZoom = Math.max(...Object.values(archives).map((archive) => archive.min_zoom));
+  // `maxBounds` would keep a portrait screen from showing the whole of a wide range.
+  const constrainCamera = (center, zoom) => ({
+    center: new LngLat(
+      clampValue(center.lng, west, east),
+      clampValue(center.lat, south, north),
+    ),
+    zoom: clampValue(zoom, Math.max(Math.min(...getSpanningZooms(bounds)), minTileZoom), MAX_ZOOM),
+  });
+  return {
+    center: getBoundsCenter(bounds),
+    zoom: Math.max(...getSpanningZooms(bounds)),
+    ...camera,
+    maxPitch: MAX_PITCH_DEGREES,
+    transformConstrain: constrainCamera,
+  };
+}
+
+function getMetersPerPixel(map) {
+  const unitsPerMeter = MercatorCoordinate.fromLngLat(
+    map.getCenter(),
+  ).meterInMercatorCoordinateUnits();
+  return 1 / (unitsPerMeter * WORLD_SIZE_PIXELS * 2 ** map.getZoom());
+}
+
+function moveCamera(map, { bounds, padding, minZoom, ...camera }) {
+  if (bounds) {
+    map.fitBounds(bounds, { padding, maxZoom: MAX_FIT_ZOOM, duration: MOVE_DURATION_MS });
+  } else {
+    const zoom = Math.max(map.getZoom(), minZoom ?? 0);
+    map.easeTo({ zoom, ...camera, duration: MOVE_DURATION_MS });
+  }
+}
+
+function set3d(map, is3d) {
+  map.setTerrain(is3d ? { source: 'terrain' } : null);
+  if (is3d) map.touchPitch.enable();
+  else map.touchPitch.disable();
+  // A restored camera keeps its pitch.
+  const pitch = is3d ? map.getPitch() || PITCH_3D_DEGREES : 0;
+  if (pitch !== map.getPitch()) moveCamera(map, { pitch });
+}
+
+export function connectCamera(map, channel) {
+  // Rounding keeps a pan, which changes neither value, from sending a message per frame.
+  const sendScale = skipRepeatedValues((scale) => channel.sendNotification('scaleChanged', scale));
+  const sendView = skipRepeatedValues((view) => channel.sendNotification('viewChanged', view));
+
+  function reportCamera() {
+    const bearing = map.getBearing();
+    sendScale({
+      bearing: Math.round(bearing),
+      metersPerPixel: Number(getMetersPerPixel(map).toPrecision(3)),
+    });
+    if (map.isMoving()) return;
+    const center = map.getCenter().toArray();
+    sendView({
+      camera: { center, zoom: map.getZoom(), bearing, pitch: map.getPitch() },
+      bounds: map.getBounds().toArray().flat(),
+    });
+  }
+
+  map.on('render', reportCamera);
+  map.on('moveend', reportCamera);
+  channel.subscribe('moveCamera', (target) => moveCamera(map, target));
+  channel.subscribe('set3d', (is3d) => set3d(map, is3d));
+  channel.subscribe('followPoint', (center) => {
+    // A fix must not interrupt a pinch or another movement.
+    if (!map.isMoving()) moveCamera(map, { center });
+  });
+}
