@@ -30,6 +30,10 @@ export function getDisplayedDay(bulletin, today) {
   return bulletin.days.find((day) => day.date >= today) ?? null;
 }
 
+export function createUnratedDay(date) {
+  return { date, alpine: null, treeline: null, below: null };
+}
+
 /** The headline, problems and advice describe the first day only. */
 export function isOutlookDay(bulletin, day) {
   return day.date !== bulletin.days[0].date;
