@@ -1,5 +1,6 @@
 """Publishes a product without an editor's review."""
 
+from collections.abc import Sequence
 from enum import Enum, auto
 
 from neve.bulletins.avalanche_canada.reader import Product
@@ -38,7 +39,7 @@ class ImportResult(Enum):
 def import_product(product: Product) -> ImportResult:
     lock_bulletins()
     revisions = db.session.scalars(select_revisions().filter_by(bulletin_id=product.id)).all()
-    if any(_contains_product(revision, product) for revision in revisions):
+    if revisions and _contains_product(revisions[0], product):
         return ImportResult.UNCHANGED
 
     current = find_current_revision()
@@ -51,7 +52,7 @@ def import_product(product: Product) -> ImportResult:
         record_season_end(product.issued_at)
         return ImportResult.SEASON_ENDED
     if revisions:
-        _amend_imported_bulletin(revisions[0], product)
+        _amend_imported_bulletin(revisions, product)
         return ImportResult.AMENDED
     publish_bulletin(product.id, product.issued_at, build_revision_values(product, product.content))
     return ImportResult.ARCHIVED if is_superseded else ImportResult.PUBLISHED
@@ -83,13 +84,17 @@ def _check_ratings_are_kept(current: BulletinRevision, product: Product) -> None
         )
 
 
-def _amend_imported_bulletin(latest: BulletinRevision, product: Product) -> None:
+def _amend_imported_bulletin(revisions: Sequence[BulletinRevision], product: Product) -> None:
+    latest = revisions[0]
     if latest.author_name:
         raise InputError(
             "%(name)s amended this bulletin in the console, and the import would undo that.",
             name=latest.author_name,
         )
-    if product.issued_at < latest.issued_at:
+    restores_earlier_forecast = not _has_same_forecast(latest, product) and any(
+        _has_same_forecast(revision, product) for revision in revisions
+    )
+    if restores_earlier_forecast or product.issued_at < latest.issued_at:
         raise InputError("A later version of this product has already been imported.")
     content = product.content
     is_translation = _has_same_forecast(latest, product) and not any(

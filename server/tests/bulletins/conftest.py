@@ -1,0 +1,14 @@
+import pytest
+
+from tests.bulletins.builders import parse_local_time
+
+
+@pytest.fixture(autouse=True)
+def set_local_time(time_machine):
+    """Sets the clock in the range's time zone. It starts on January 12 at 17:00."""
+
+    def set_time(text):
+        time_machine.move_to(parse_local_time(text).timestamp(), tick=False)
+
+    set_time("2027-01-12 17:00")
+    return set_time
