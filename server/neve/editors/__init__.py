@@ -1,0 +1,1 @@
+"""Editor accounts, sign-in and the audit log."""

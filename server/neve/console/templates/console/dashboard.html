@@ -1,0 +1,3 @@
+{% extends "console/layout.html" %}
+
+{% block title %}{{ _("Today") }}{% endblock %}

@@ -1,0 +1,10 @@
+"""The dashboard."""
+
+from flask import Blueprint, render_template
+
+blueprint = Blueprint("dashboard", __name__)
+
+
+@blueprint.get("/")
+def show_dashboard() -> str:
+    return render_template("console/dashboard.html")

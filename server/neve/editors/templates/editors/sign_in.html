@@ -1,0 +1,12 @@
+{% extends "console/public_layout.html" %}
+{% import "console/ui.html" as ui %}
+
+{% block title %}{{ _("Editors’ console") }}{% endblock %}
+
+{% block content %}
+  {% call ui.form(form, warn_unsaved=false, data_anonymous=true) %}
+    {{ ui.field(form.email, autocomplete="username", autofocus=true) }}
+    {{ ui.field(form.password, autocomplete="current-password") }}
+    {{ ui.button(_("Sign in")) }}
+  {% endcall %}
+{% endblock %}
