@@ -1,0 +1,1 @@
+"""The guidebook: chapters of bilingual Markdown pages with images."""
