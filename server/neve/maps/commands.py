@@ -1,3 +1,79 @@
-from neve.cli import CommandGroup
+import shutil
+import tempfile
+from pathlib import Path
 
-cli = CommandGroup("terrain")
+import click
+
+from neve.cli import INPUT_FILE, CommandGroup, open_transaction
+from neve.maps.importer import import_terrain
+from neve.maps.progress_bar import show_progress_bar
+from neve.terrain.build import build_archives
+from neve.terrain.elevation_model import open_model
+from neve.terrain.features import FeatureIndex
+from neve.terrain.geodesy import Bounds, format_bounds
+from neve.terrain.model_source import normalize_model
+from neve.terrain.osm import read_osm_features
+
+cli = CommandGroup("terrain", help="Build the map from an elevation model.")
+
+
+def parse_bbox(text: str) -> Bounds:
+    error = click.BadParameter(f"Expected west,south,east,north in degrees, got {text!r}.")
+    try:
+        west, south, east, north = map(float, text.split(","))
+    except ValueError:
+        raise error from None
+    if not (-180 <= west < east <= 180 and -90 <= south < north <= 90):
+        raise error
+    return west, south, east, north
+
+
+model_argument = click.argument("model_path", metavar="DEM", type=INPUT_FILE)
+osm_option = click.option(
+    "--osm", "osm_path", type=INPUT_FILE, help="OpenStreetMap extract, .osm.pbf or .osm."
+)
+bbox_option = click.option(
+    "--bbox", type=parse_bbox, metavar="W,S,E,N", help="Area of the map, in degrees."
+)
+
+
+@cli.command("import")
+@model_argument
+@osm_option
+@bbox_option
+def import_terrain_files(model_path: Path, osm_path: Path | None, bbox: Bounds | None) -> None:
+    """Replace the map, rebuild the sectors and measure the routes again.
+
+    DEM is a GeoTIFF or an SRTM .hgt file, zipped or not. --bbox defaults to the range's bounds.
+    Without --osm, the previous extract is kept.
+    """
+    with open_transaction(), show_progress_bar("Building the map") as report_progress:
+        range_map = import_terrain(model_path, osm_path, bbox, report_progress)
+        summary = f"{format_bounds(range_map.bounds)} at {range_map.resolution_m:g} m"
+    click.echo(f"Imported the terrain of {summary}.")
+
+
+@cli.command("build")
+@model_argument
+@osm_option
+@bbox_option
+@click.option(
+    "--output-directory",
+    required=True,
+    type=click.Path(file_okay=False, writable=True, path_type=Path),
+)
+def build_terrain_archives(
+    model_path: Path, osm_path: Path | None, bbox: Bounds | None, output_directory: Path
+) -> None:
+    """Write the three PMTiles archives, without configuration or database."""
+    with tempfile.TemporaryDirectory() as directory:
+        normalized_path = Path(directory, "model.tif")
+        bounds = normalize_model(model_path, normalized_path, bbox)
+        base_features = read_osm_features(osm_path, bounds) if osm_path else FeatureIndex([])
+        with open_model(normalized_path) as model, show_progress_bar("Building the map") as report:
+            paths = build_archives(model, bounds, base_features, Path(directory), report)
+        # An interrupted build leaves the previous archives in place.
+        output_directory.mkdir(parents=True, exist_ok=True)
+        for path in paths.values():
+            output_path = shutil.copy(path, output_directory)
+            click.echo(f"{output_path}: {path.stat().st_size / 10**6:.2f} MB")

@@ -16,6 +16,10 @@ class SectorMap(ArchiveColumns, Model):
     image_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
     thumbnail_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
 
+    @property
+    def file_keys(self) -> list[str]:
+        return [*self.archive_keys.values(), self.image_key, self.thumbnail_key]
+
 
 class Sector(Model):
     __tablename__ = "sectors"

@@ -6,8 +6,8 @@ from neve.maps.schemas import ArchivesSchema
 
 
 class SectorSchema(Schema):
-    id = fields.String(required=True)
-    name = fields.String(required=True)
+    id = fields.String(attribute="sector.id", required=True)
+    name = fields.String(attribute="sector.name", required=True)
     bbox = create_bounds_field()
     route_ids = fields.List(fields.String(), required=True)
     tile_size_mb = fields.Float(required=True)
@@ -39,7 +39,7 @@ class ManifestFileSchema(Schema):
 
 
 class ManifestResponseSchema(ResponseSchema):
-    sector_id = fields.String(required=True)
+    sector_id = fields.String(attribute="sector.id", required=True)
     version = fields.String(required=True, metadata={"description": "A hash of the files' keys."})
     bbox = create_bounds_field()
     size_bytes = fields.Integer(required=True)

@@ -1,0 +1,1 @@
+"""Elevation model in, tiles and measurements out. Imports neither Flask nor SQLAlchemy."""

@@ -1,0 +1,85 @@
+"""Builds the three archives of a map."""
+
+import math
+from collections.abc import Callable
+from functools import partial
+from itertools import count
+from pathlib import Path
+
+from pmtiles.tile import TileType
+
+from neve.terrain.archives import Tileset, write_archive
+from neve.terrain.elevation_model import ElevationModel
+from neve.terrain.features import LAYER_NAMES, FeatureIndex
+from neve.terrain.geodesy import EQUATOR_LENGTH_M, Bounds
+from neve.terrain.raster_tiles import ELEVATION_TILE_SIZE, render_elevation_tile, render_slope_tile
+from neve.terrain.tiles import Tile, list_tiles
+from neve.terrain.vector_tiles import render_vector_tile
+
+# Receives the completed fraction of a job, from 0 to 1.
+ProgressCallback = Callable[[float], None]
+
+# Zoom levels of 512 px tiles. Slope tiles have 256 px, so theirs are one higher.
+MIN_ZOOM = 6
+DETAIL_ZOOM = 13
+MAX_ZOOM = 14
+# A model with smaller cells has slope and contours to MAX_ZOOM instead of DETAIL_ZOOM.
+FINE_RESOLUTION_M = 12
+
+
+def ignore_progress(fraction: float) -> None:
+    """The default ProgressCallback."""
+
+
+def build_archives(
+    model: ElevationModel,
+    bounds: Bounds,
+    base_features: FeatureIndex,
+    output_directory: Path,
+    report_progress: ProgressCallback = ignore_progress,
+) -> dict[str, Path]:
+    """Write elevation.pmtiles, slope.pmtiles and vector.pmtiles, and return their paths by name."""
+    tilesets = _define_tilesets(model, bounds)
+    renderers = {
+        "elevation": partial(render_elevation_tile, model, bounds),
+        "slope": partial(render_slope_tile, model, bounds),
+        "vector": partial(
+            render_vector_tile,
+            model,
+            bounds,
+            base_features,
+            tilesets["vector"].zooms[-1],
+        ),
+    }
+    tile_count = sum(len(list_tiles(bounds, tileset.zooms)) for tileset in tilesets.values())
+    tile_numbers = count(1)
+
+    def render_tile(name: str, tile: Tile) -> bytes:
+        content = renderers[name](tile)
+        report_progress(next(tile_numbers) / tile_count)
+        return content
+
+    paths = {name: output_directory / f"{name}.pmtiles" for name in tilesets}
+    for name, tileset in tilesets.items():
+        write_archive(paths[name], tileset, bounds, partial(render_tile, name))
+    return paths
+
+
+def _define_tilesets(model: ElevationModel, bounds: Bounds) -> dict[str, Tileset]:
+    detail_zoom = MAX_ZOOM if model.resolution_m < FINE_RESOLUTION_M else DETAIL_ZOOM
+    elevation_zooms = range(MIN_ZOOM, _compute_native_zoom(model, bounds) + 1)
+    layers = [{"id": name, "fields": {}} for name in LAYER_NAMES]
+    return {
+        "elevation": Tileset(TileType.WEBP, elevation_zooms, {"encoding": "terrarium"}),
+        "slope": Tileset(TileType.WEBP, range(MIN_ZOOM + 1, detail_zoom + 2), {}),
+        "vector": Tileset(
+            TileType.MVT, range(MIN_ZOOM, detail_zoom + 1), {"vector_layers": layers}
+        ),
+    }
+
+
+def _compute_native_zoom(model: ElevationModel, bounds: Bounds) -> int:
+    """Return the first zoom whose pixels are no larger than the model's cells."""
+    parallel_length_m = EQUATOR_LENGTH_M * math.cos(math.radians((bounds[1] + bounds[3]) / 2))
+    zoom = math.ceil(math.log2(parallel_length_m / ELEVATION_TILE_SIZE / model.resolution_m))
+    return min(max(zoom, MIN_ZOOM), MAX_ZOOM)
