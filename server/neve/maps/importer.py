@@ -14,7 +14,6 @@ from neve.maps.service import (
     store_path,
 )
 from neve.mountain_range.service import require_range
-from neve.routes.service import remeasure_routes
 from neve.sectors.maps import MapSources, build_sector_maps, clip_sector
 from neve.sectors.service import list_sectors
 from neve.terrain.build import ProgressCallback, build_archives, ignore_progress
@@ -55,7 +54,6 @@ def import_terrain(
             clip_sector(sector, bounds)
         osm_key, base_features = _read_base_map(osm_path, bounds)
         with open_model(normalized_path) as model:
-            remeasure_routes(model)
             archive_paths = build_archives(
                 model,
                 bounds,

@@ -10,7 +10,7 @@ import shapely
 from shapely.ops import polylabel
 
 from neve.errors import InputError
-from neve.terrain.features import MapFeature
+from neve.terrain.features import FeatureIndex, MapFeature
 from neve.terrain.geodesy import WGS84, Bounds, format_bounds, project_to_world
 from neve.terrain.osm_rules import AREA_RULES, LINE_RULES, POINT_RULES, Rule
 
