@@ -49,7 +49,11 @@ export default function Navigation() {
         <Stack.Screen name="Stations" component={StationsScreen} />
         <Stack.Screen name="StationDetail" component={StationDetailScreen} />
         <Stack.Screen name="Closures" component={ClosuresScreen} />
-        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+        <Stack.Screen
+          name="RouteDetail"
+          component={RouteDetailScreen}
+          getId={({ params }) => params.routeId}
+        />
         <Stack.Screen name="RouteBulletin" component={RouteBulletinScreen} />
         <Stack.Screen name="GuideChapter" component={GuideChapterScreen} />
         <Stack.Screen name="GuidePage" component={GuidePageScreen} />

@@ -1,10 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { type } from 'superstruct';
+import { array, string } from 'superstruct';
 
-export const savedRoutesSchema = type({});
+export const savedRoutesSchema = array(string());
 
 export const savedRoutesSlice = createSlice({
   name: 'savedRoutes',
-  initialState: {},
-  reducers: {},
+  initialState: [],
+  reducers: {
+    toggleSavedRoute: (routeIds, { payload: routeId }) =>
+      routeIds.includes(routeId) ? routeIds.filter((id) => id !== routeId) : [...routeIds, routeId],
+  },
 });
+
+export const { toggleSavedRoute } = savedRoutesSlice.actions;
+export const selectSavedRouteIds = savedRoutesSlice.selectSlice;
