@@ -7,7 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider } from 'react-redux';
+import { Provider as StoreProvider, useSelector } from 'react-redux';
 
 import ErrorBoundary from './components/app/ErrorBoundary';
 import TranslationProvider from './components/app/TranslationProvider';
@@ -15,6 +15,8 @@ import ToastHost from './components/ui/ToastHost';
 import useAppStore from './hooks/useAppStore';
 import { ServicesContext } from './hooks/useServices';
 import Navigation from './navigation/Navigation';
+import FirstRunScreen from './screens/settings/FirstRunScreen';
+import { selectHasAcceptedNotice } from './store/settings';
 
 const FONT_FILES = {
   BarlowCondensed_700Bold,
@@ -43,7 +45,7 @@ export default function App({ services }) {
           <StoreProvider store={store}>
             <TranslationProvider>
               <ErrorBoundary>
-                <Navigation />
+                <AppContent />
               </ErrorBoundary>
               <ToastHost />
             </TranslationProvider>
@@ -52,4 +54,8 @@ export default function App({ services }) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function AppContent() {
+  return useSelector(selectHasAcceptedNotice) ? <Navigation /> : <FirstRunScreen />;
 }

@@ -17,3 +17,11 @@ export function hasPremiumAccess(entitlement, nowMs) {
 export function isRouteUnlocked(route, hasAccess) {
   return hasAccess || !route.premium;
 }
+
+/** @returns {'free' | 'active' | 'grace' | 'expired'} */
+export function getSubscriptionStatus(entitlement, nowMs) {
+  if (entitlement.expires_at === null) return 'free';
+  const isPastExpiry = nowMs >= getEpochMs(entitlement.expires_at);
+  if (hasPremiumAccess(entitlement, nowMs)) return isPastExpiry ? 'grace' : 'active';
+  return isPastExpiry ? 'expired' : 'free';
+}

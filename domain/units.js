@@ -67,6 +67,8 @@ export function createUnitFormatters(language, unitSystem) {
     convertQuantity,
     getUnitSymbol,
     formatBytes,
+    formatPrice: (amount, currency) =>
+      new Intl.NumberFormat(`${language}-CA`, { style: 'currency', currency }).format(amount),
     formatTemperature: (celsius) => formatQuantity('temperature', celsius),
     formatSpeed: (kilometersPerHour) => formatQuantity('speed', kilometersPerHour),
     formatDepth: (centimeters) => formatQuantity('depth', centimeters),

@@ -4,8 +4,13 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLORS } from '../../assets/styles/tokens';
 
-/** Covers its parent with `color`, transparent at `startOffset` (0 to 1) and opaque at the bottom. */
-export default function Gradient({ color = COLORS.surfaceDark, startOffset = 0, endOpacity = 1 }) {
+/** Fades its parent into `color`, downward from `startOffset` to `endOffset` (0 to 1). */
+export default function Gradient({
+  color = COLORS.surfaceDark,
+  startOffset = 0,
+  endOffset = 1,
+  endOpacity = 1,
+}) {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -13,7 +18,7 @@ export default function Gradient({ color = COLORS.surfaceDark, startOffset = 0, 
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={startOffset} stopColor={color} stopOpacity={0} />
-            <Stop offset={1} stopColor={color} stopOpacity={endOpacity} />
+            <Stop offset={endOffset} stopColor={color} stopOpacity={endOpacity} />
           </LinearGradient>
         </Defs>
         <Rect width={1} height={1} fill={`url(#${gradientId})`} />

@@ -1,5 +1,5 @@
-import Screen from '../../components/ui/Screen';
+import LegalPage from '../../components/settings/LegalPage';
 
 export default function PrivacyScreen() {
-  return <Screen title="Privacy" />;
+  return <LegalPage translationKey="settings.privacy" />;
 }

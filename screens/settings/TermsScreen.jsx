@@ -1,5 +1,5 @@
-import Screen from '../../components/ui/Screen';
+import LegalPage from '../../components/settings/LegalPage';
 
 export default function TermsScreen() {
-  return <Screen title="Terms" />;
+  return <LegalPage translationKey="settings.terms" />;
 }

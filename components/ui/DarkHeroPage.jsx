@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '../../assets/styles/tokens';
+import AppText from './AppText';
+import Gradient from './Gradient';
+
+const HERO_HEIGHT_RATIO = 0.33;
+
+/** A dark scrolling page whose title lies on a picture. */
+export default function DarkHeroPage({ image, label, title, children }) {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.pageContent}>
+      <View
+        style={[
+          styles.hero,
+          { minHeight: height * HERO_HEIGHT_RATIO, paddingTop: insets.top + 60 },
+        ]}
+      >
+        <Image source={image} style={StyleSheet.absoluteFill} />
+        <Gradient startOffset={0.1} endOffset={0.92} />
+        <AppText variant="label" color="accentOnDark">
+          {label}
+        </AppText>
+        <AppText role="heading" variant="display" color="textOnDark" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.page }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: COLORS.surfaceDark },
+  pageContent: { flexGrow: 1 },
+  hero: { paddingHorizontal: 20, paddingBottom: 8, justifyContent: 'flex-end' },
+  title: { fontSize: 36, lineHeight: 42 },
+  body: { flexGrow: 1, paddingHorizontal: 20, paddingTop: 8, gap: SPACING.gap },
+});
