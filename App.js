@@ -11,6 +11,7 @@ import { Provider as StoreProvider, useSelector } from 'react-redux';
 
 import ErrorBoundary from './components/app/ErrorBoundary';
 import TranslationProvider from './components/app/TranslationProvider';
+import DownloadToasts from './components/offline/DownloadToasts';
 import ToastHost from './components/ui/ToastHost';
 import useAppStore from './hooks/useAppStore';
 import { ServicesContext } from './hooks/useServices';
@@ -48,6 +49,7 @@ export default function App({ services }) {
                 <AppContent />
               </ErrorBoundary>
               <ToastHost />
+              <DownloadToasts />
             </TranslationProvider>
           </StoreProvider>
         </ServicesContext>

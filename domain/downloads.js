@@ -22,6 +22,11 @@ export function getFileKey(url) {
   return url?.match(/^\/files\/([^/]+)$/)?.[1] ?? null;
 }
 
+/** `sector` is an item of /sectors. It has no version until the server has built its map. */
+export function isSectorDownloadable(sector) {
+  return Boolean(sector.version);
+}
+
 export function sumBytes(byteCounts) {
   return byteCounts.reduce((total, byteCount) => total + byteCount, 0);
 }
