@@ -2,7 +2,7 @@
 
 from dev.server.environment import SAMPLE_RANGE_DIRECTORY
 from dev.server.seeds.editors import seed_editors
-from dev.server.seeds.feeds import seed_feeds
+from dev.server.seeds.feeds import refresh_feeds, seed_feeds
 from dev.server.seeds.guide import seed_guide
 from dev.server.seeds.publications import seed_current_publications
 from dev.server.seeds.routes import seed_routes
@@ -25,4 +25,5 @@ def seed_database() -> None:
     # A database that holds another range must never receive an invented bulletin.
     if require_range().name == settings["name"]:
         seed_current_publications()
+        refresh_feeds()
     db.session.commit()

@@ -11,13 +11,15 @@ def resolve_permitted_addresses(hostname: str, *, allow_private: bool) -> list[s
     try:
         records = getaddrinfo(hostname, None, type=SOCK_STREAM)
     except (OSError, UnicodeError) as error:
-        raise InputError(f"The host {hostname} was not found.") from error
+        raise InputError("The host %(host)s was not found.", host=hostname) from error
 
     addresses = [_parse_address(str(socket_address[0])) for *_, socket_address in records]
     if any(_is_always_refused(address) for address in addresses):
-        raise InputError(f"The host {hostname} has a link-local or reserved address.")
+        raise InputError("The host %(host)s has a link-local or reserved address.", host=hostname)
     if not allow_private and not all(address.is_global for address in addresses):
-        raise InputError(f"A redirect or link to the private host {hostname} is not followed.")
+        raise InputError(
+            "A redirect or link to the private host %(host)s is not followed.", host=hostname
+        )
     return [str(address) for address in addresses]
 
 

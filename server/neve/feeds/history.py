@@ -1,4 +1,4 @@
-"""The time window and retention of webcam frames and station readings."""
+"""Time limits of polled data."""
 
 from datetime import datetime, timedelta
 
@@ -9,6 +9,7 @@ from neve.clock import get_current_time
 
 HISTORY_WINDOW = timedelta(hours=24)
 HISTORY_RETENTION = timedelta(hours=48)
+MAX_CLOCK_SKEW = timedelta(minutes=15)
 
 
 def build_recent_condition(
@@ -17,3 +18,8 @@ def build_recent_condition(
     """Match the rows within `max_age`, and the latest row of each source however old it is."""
     latest_rows = select(source_id, func.max(time)).group_by(source_id).correlate(None)
     return or_(time >= get_current_time() - max_age, tuple_(source_id, time).in_(latest_rows))
+
+
+def is_in_future(time: datetime) -> bool:
+    """Data with a future time would look current for longer than it is."""
+    return time > get_current_time() + MAX_CLOCK_SKEW

@@ -5,8 +5,10 @@ from collections.abc import Callable, Mapping
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
+from http import HTTPStatus
+from itertools import cycle
 from typing import Any
-from urllib.parse import urljoin, urlsplit
+from urllib.parse import parse_qs, urlencode, urljoin, urlsplit
 
 import requests
 import urllib3
@@ -36,9 +38,13 @@ class _Redirect:
     location: str
 
 
-class _TransientError(InputError):
-    """A failure that another attempt might not have."""
+class _StatusError(Exception):
+    def __init__(self, status_code: int) -> None:
+        super().__init__(status_code)
+        self.status_code = status_code
 
+
+REQUEST_ERRORS = (_StatusError, requests.RequestException, urllib3.exceptions.HTTPError)
 
 # A function with the signature of `fetch_url`.
 Fetch = Callable[..., FetchResult]
@@ -60,13 +66,17 @@ def fetch_url(
     deadline = time.monotonic() + TOTAL_TIMEOUT_S
     for _ in range(MAX_REDIRECT_COUNT + 1):
         request = _prepare_request(url, params, headers)
-        addresses = resolve_permitted_addresses(_get_hostname(request), allow_private=allow_private)
-        result = _send_with_retries(request, addresses, max_bytes, deadline)
+        hostname = urlsplit(str(request.url)).hostname or ""
+        addresses = resolve_permitted_addresses(hostname, allow_private=allow_private)
+        try:
+            result = _send_with_retries(request, addresses, max_bytes, deadline)
+        except REQUEST_ERRORS as error:
+            raise _convert_error(error, hostname) from error
         if isinstance(result, FetchResult):
             return result
         # `headers` can hold an API key, which a redirect target must not receive.
         url, params, headers, allow_private = result.location, None, None, False
-    raise InputError(f"The address redirects more than {MAX_REDIRECT_COUNT} times.")
+    raise InputError("The URL redirects more than %(limit)s times.", limit=MAX_REDIRECT_COUNT)
 
 
 class _PinnedAdapter(HTTPAdapter):
@@ -87,9 +97,9 @@ class _PinnedAdapter(HTTPAdapter):
 def _prepare_request(
     url: str, params: Mapping[str, str] | None, headers: Mapping[str, str] | None
 ) -> requests.PreparedRequest:
-    invalid_url_error = InputError("Expected an address that starts with http:// or https://.")
+    invalid_url_error = InputError("Expected a URL that starts with http:// or https://.")
     try:
-        request = requests.Request("GET", url, params=params, headers=headers).prepare()
+        request = requests.Request("GET", _merge_query(url, params), headers=headers).prepare()
         url_parts = urlsplit(str(request.url))
     except ValueError as error:
         raise invalid_url_error from error
@@ -101,19 +111,23 @@ def _prepare_request(
     return request
 
 
-def _get_hostname(request: requests.PreparedRequest) -> str:
-    return urlsplit(str(request.url)).hostname or ""
+def _merge_query(url: str, params: Mapping[str, str] | None) -> str:
+    """Set `params` in `url`, replacing those of a URL that was pasted with its query."""
+    if not params:
+        return url
+    url_parts = urlsplit(url)
+    query = urlencode({**parse_qs(url_parts.query), **params}, doseq=True)
+    return url_parts._replace(query=query).geturl()
 
 
 def _send_with_retries(
     request: requests.PreparedRequest, addresses: list[str], max_bytes: int, deadline: float
 ) -> FetchResult | _Redirect:
-    for attempt_index, delay_s in enumerate(RETRY_DELAYS_S):
-        address = addresses[attempt_index % len(addresses)]
+    for delay_s, address in zip(RETRY_DELAYS_S, cycle(addresses)):
         try:
             return _send_request(request, address, max_bytes, deadline)
-        except _TransientError:
-            if time.monotonic() + delay_s > deadline:
+        except REQUEST_ERRORS as error:
+            if not _is_transient(error) or time.monotonic() + delay_s > deadline:
                 raise
             time.sleep(delay_s)
     return _send_request(request, addresses[-1], max_bytes, deadline)
@@ -122,26 +136,17 @@ def _send_with_retries(
 def _send_request(
     request: requests.PreparedRequest, address: str, max_bytes: int, deadline: float
 ) -> FetchResult | _Redirect:
-    hostname = _get_hostname(request)
-    try:
-        # A Session would read the body of a redirect without any size limit.
-        with (
-            closing(_PinnedAdapter(address)) as adapter,
-            adapter.send(request, stream=True, timeout=SOCKET_TIMEOUT_S) as response,
-        ):
-            if response.is_redirect:
-                return _Redirect(urljoin(response.url, response.headers["Location"]))
-            if response.status_code != 200:
-                error_class = _TransientError if response.status_code >= 500 else InputError
-                raise error_class(f"{hostname} answered with HTTP status {response.status_code}.")
-            content = _read_content(response, max_bytes, deadline)
-            return FetchResult(content, parse_date(response.headers.get("Last-Modified")))
-    except requests.exceptions.SSLError as error:
-        raise InputError(f"The TLS connection to {hostname} could not be verified.") from error
-    except (requests.Timeout, urllib3.exceptions.TimeoutError, TimeoutError) as error:
-        raise _TransientError(f"The request to {hostname} timed out.") from error
-    except (requests.RequestException, urllib3.exceptions.HTTPError) as error:
-        raise _TransientError(f"The connection to {hostname} failed.") from error
+    # A Session would read the body of a redirect without any size limit.
+    with (
+        closing(_PinnedAdapter(address)) as adapter,
+        adapter.send(request, stream=True, timeout=SOCKET_TIMEOUT_S) as response,
+    ):
+        if response.is_redirect:
+            return _Redirect(urljoin(response.url, response.headers["Location"]))
+        if response.status_code != HTTPStatus.OK:
+            raise _StatusError(response.status_code)
+        content = _read_content(response, max_bytes, deadline)
+        return FetchResult(content, parse_date(response.headers.get("Last-Modified")))
 
 
 def _read_content(response: requests.Response, max_bytes: int, deadline: float) -> bytes:
@@ -150,7 +155,27 @@ def _read_content(response: requests.Response, max_bytes: int, deadline: float) 
     while chunk := response.raw.read1(CHUNK_SIZE_BYTES, decode_content=True):
         content += chunk
         if len(content) + (response.raw.length_remaining or 0) > max_bytes:
-            raise InputError(f"The response exceeds the limit of {max_bytes / 1e6:g} MB.")
+            raise InputError(
+                "The response is larger than %(limit)s MB.", limit=f"{max_bytes / 1e6:g}"
+            )
         if time.monotonic() > deadline:
-            raise TimeoutError
+            raise requests.Timeout
     return bytes(content)
+
+
+def _is_transient(error: Exception) -> bool:
+    if isinstance(error, _StatusError):
+        return error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
+    return not isinstance(error, requests.exceptions.SSLError)
+
+
+def _convert_error(error: Exception, host: str) -> InputError:
+    if isinstance(error, _StatusError):
+        return InputError(
+            "%(host)s answered with HTTP status %(status)s.", host=host, status=error.status_code
+        )
+    if isinstance(error, requests.exceptions.SSLError):
+        return InputError("The TLS connection to %(host)s could not be verified.", host=host)
+    if isinstance(error, requests.Timeout | urllib3.exceptions.TimeoutError):
+        return InputError("The request to %(host)s timed out.", host=host)
+    return InputError("The connection to %(host)s failed.", host=host)

@@ -5,7 +5,8 @@ from typing import ClassVar, Literal
 from sqlalchemy.orm import Mapped, mapped_column
 
 from neve.clock import get_current_time
-from neve.database import Model
+from neve.database import JsonObject, Model
+from neve.errors import InputError
 
 SourceState = Literal["pending", "ok", "stale", "failing", "overdue"]
 MAX_POLL_DELAY = timedelta(minutes=15)
@@ -28,7 +29,14 @@ class Source(Model):
     last_success_at: Mapped[datetime | None]
     latest_data_at: Mapped[datetime | None]
     failing_since: Mapped[datetime | None]
-    error_message: Mapped[str] = mapped_column(default="")
+    # The template and values of an InputError, so that each editor reads it in their language.
+    error_details: Mapped[JsonObject | None]
+
+    @property
+    def error(self) -> InputError | None:
+        """The cause of the `failing` state."""
+        details = self.error_details
+        return InputError(details["template"], **details["values"]) if details else None
 
     @property
     def state(self) -> SourceState:

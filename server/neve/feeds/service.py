@@ -3,7 +3,9 @@
 from sqlalchemy import select
 
 from neve.clock import get_current_time
+from neve.errors import InputError
 from neve.extensions import db
+from neve.feeds.documents import sanitize_text
 from neve.feeds.models import Source
 
 
@@ -20,3 +22,15 @@ def claim_due_source_ids() -> list[str]:
     for source in sources:
         source.next_poll_at = now + source.POLL_INTERVAL
     return [source.id for source in sources]
+
+
+def record_success(source: Source) -> None:
+    source.last_success_at = get_current_time()
+    source.failing_since = None
+    source.error_details = None
+
+
+def record_failure(source: Source, error: InputError) -> None:
+    source.failing_since = source.failing_since or get_current_time()
+    values = {name: sanitize_text(str(value)) for name, value in error.values.items()}
+    source.error_details = {"template": error.template, "values": values}

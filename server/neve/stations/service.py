@@ -1,12 +1,25 @@
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 
+from neve.clock import get_current_time
+from neve.errors import InputError
 from neve.extensions import db
-from neve.feeds.history import HISTORY_RETENTION, HISTORY_WINDOW, build_recent_condition
+from neve.feeds.history import (
+    HISTORY_RETENTION,
+    HISTORY_WINDOW,
+    build_recent_condition,
+    is_in_future,
+)
+from neve.stations.measurements import MEASUREMENTS
 from neve.stations.models import Station, StationReading
+from neve.stations.parser import ParserOptions
 from neve.stations.readings import Reading, downsample_readings
+
+MAX_OFFSET_ERROR = timedelta(hours=26)
 
 
 @dataclass(frozen=True)
@@ -21,6 +34,20 @@ class StationHistory:
 def list_stations() -> list[Station]:
     query = select(Station).order_by(Station.elevation_m.desc(), Station.id)
     return list(db.session.scalars(query))
+
+
+def require_station(name: str) -> Station:
+    stations = list_stations()
+    matches = [
+        station for station in stations if name.lower() in (station.id, station.name.lower())
+    ]
+    if len(matches) != 1:
+        raise InputError(
+            "Expected the name or ID of one station, got “%(name)s”. Stations: %(stations)s.",
+            name=name,
+            stations=", ".join(f"{station.name} ({station.id})" for station in stations) or "0",
+        )
+    return matches[0]
 
 
 def list_station_histories() -> list[StationHistory]:
@@ -43,6 +70,44 @@ def list_station_histories() -> list[StationHistory]:
         )
         for station in list_stations()
     ]
+
+
+def get_parser_options(station: Station) -> ParserOptions:
+    return ParserOptions(
+        station.columns, station.units, station.utc_offset_hours, station.date_order
+    )
+
+
+def select_recent_readings(readings: list[Reading]) -> list[Reading]:
+    """Return the readings (oldest first) within HISTORY_RETENTION, or else the latest one."""
+    now = get_current_time()
+    # No UTC offset explains a time that is days ahead: that row alone is corrupt.
+    usable_readings = [
+        reading
+        for reading in readings
+        if reading.has_measurement and reading.time < now + MAX_OFFSET_ERROR
+    ]
+    if not usable_readings:
+        raise InputError("No row has a valid time and measurement.")
+    if is_in_future(usable_readings[-1].time):
+        raise InputError("The latest reading is in the future. Check the logger's UTC offset.")
+    start_time = min(now - HISTORY_RETENTION, usable_readings[-1].time)
+    return [reading for reading in usable_readings if reading.time >= start_time]
+
+
+def save_readings(station: Station, readings: list[Reading]) -> None:
+    """Insert or update the result of `select_recent_readings`."""
+    statement = insert(StationReading)
+    db.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[StationReading.station_id, StationReading.time],
+            set_={key: statement.excluded[key] for key in MEASUREMENTS},
+        ).execution_options(render_nulls=True),
+        [{"station_id": station.id, **reading._asdict()} for reading in readings],
+    )
+    station.latest_data_at = db.session.scalar(
+        select(func.max(StationReading.time)).where(StationReading.station_id == station.id)
+    )
 
 
 def prune_readings() -> None:

@@ -34,7 +34,7 @@ def upgrade() -> None:
         sa.Column("last_success_at", sa.DateTime(timezone=True)),
         sa.Column("latest_data_at", sa.DateTime(timezone=True)),
         sa.Column("failing_since", sa.DateTime(timezone=True)),
-        sa.Column("error_message", sa.Text(), nullable=False),
+        sa.Column("error_details", JSONB()),
     )
     op.create_table(
         "forecast_sources",

@@ -1,0 +1,110 @@
+"""Converts a station file to readings in the API's units."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from datetime import datetime
+
+from neve.errors import InputError
+from neve.stations.columns import Column, map_columns
+from neve.stations.measurements import MEASUREMENTS
+from neve.stations.numbers import infer_decimal_mark, parse_number
+from neve.stations.readings import Reading
+from neve.stations.table import Table, normalize_name, read_table
+from neve.stations.timestamps import CLOCK_PATTERN, parse_timestamps, split_timestamp
+
+VALUE_DIGIT_COUNT = 3
+# A reset clock repeats a few times. More conflicts mean that the file mixes several series.
+MAX_CONFLICT_RATIO = 0.25
+
+
+@dataclass(frozen=True)
+class ParserOptions:
+    # Column names by measurement key or "time". Other columns are found by their customary names.
+    columns: Mapping[str, str] = field(default_factory=dict)
+    # Units by measurement key. They override the units that the file declares.
+    units: Mapping[str, str] = field(default_factory=dict)
+    # Applies to the times that state no offset.
+    utc_offset_hours: float | None = None
+    # One of DATE_ORDERS, for dates such as 01/02/2027.
+    date_order: str | None = None
+
+
+@dataclass(frozen=True)
+class ParsedFile:
+    readings: list[Reading]
+    columns: dict[str, Column]
+    column_names: list[str]
+    skipped_row_count: int
+
+
+def parse_station_file(content: bytes, options: ParserOptions) -> ParsedFile:
+    """Parse TOA5, CSV or Avalanche Canada JSON. The readings are sorted oldest first."""
+    table = read_table(content, options.columns.get("time"))
+    columns = map_columns(table, options.columns, options.units)
+    times = _parse_times(table, options)
+    decimal_mark = infer_decimal_mark(
+        {row.cells[column.index] for row in table.rows for column in columns.values()}
+    )
+    values = {
+        key: _parse_values(table, key, column, decimal_mark) for key, column in columns.items()
+    }
+    readings = [
+        Reading(time, **{key: series[index] for key, series in values.items()})
+        for index, time in enumerate(times)
+        if time
+    ]
+    skipped_row_count = table.malformed_row_count + len(table.rows) - len(readings)
+    return ParsedFile(_remove_duplicates(readings), columns, table.names, skipped_row_count)
+
+
+def _parse_times(table: Table, options: ParserOptions) -> list[datetime | None]:
+    if not table.rows:
+        raise InputError("The file has no data row that matches its header.")
+    is_utc = "utc" in normalize_name(table.names[table.time_indexes[0]]).split("_")
+    texts = [_join_time_cells([row.cells[i] for i in table.time_indexes]) for row in table.rows]
+    times = parse_timestamps(texts, 0 if is_utc else options.utc_offset_hours, options.date_order)
+    if not any(times):
+        raise InputError(
+            "Line %(line)s: expected a time such as 2027-01-31 18:00, got “%(text)s”.",
+            line=table.rows[0].line_number,
+            text=texts[0],
+        )
+    return times
+
+
+def _join_time_cells(cells: list[str]) -> str:
+    """Return the first cell, or combine separate date and clock columns."""
+    if len(cells) == 1:
+        return cells[0]
+    date_text = next(filter(split_timestamp, cells), cells[0])
+    if CLOCK_PATTERN.search(date_text):
+        return date_text
+    return f"{date_text} {next(filter(CLOCK_PATTERN.fullmatch, cells), '')}".strip()
+
+
+def _parse_values(table: Table, key: str, column: Column, decimal_mark: str) -> list[float | None]:
+    texts = [row.cells[column.index] for row in table.rows]
+    values = {text: _parse_value(text, key, column, decimal_mark) for text in set(texts)}
+    return [values[text] for text in texts]
+
+
+def _parse_value(text: str, key: str, column: Column, decimal_mark: str) -> float | None:
+    number = parse_number(text, decimal_mark)
+    if number is None:
+        return None
+    value = column.unit.convert_value(number)
+    if not MEASUREMENTS[key].minimum <= value <= MEASUREMENTS[key].maximum:
+        return None
+    return round(value) % 360 if key == "wind_dir_deg" else round(value, VALUE_DIGIT_COUNT)
+
+
+def _remove_duplicates(readings: list[Reading]) -> list[Reading]:
+    """Keep the last row of each time."""
+    readings_by_time = {reading.time: reading for reading in readings}
+    conflicts = [reading for reading in readings if reading != readings_by_time[reading.time]]
+    if len(conflicts) > len(readings) * MAX_CONFLICT_RATIO:
+        raise InputError(
+            "Several rows have different values for %(time)s. Expected one station per file.",
+            time=f"{conflicts[0].time:%Y-%m-%d %H:%M} UTC",
+        )
+    return [readings_by_time[time] for time in sorted(readings_by_time)]
