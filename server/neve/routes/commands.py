@@ -1,3 +1,47 @@
-from neve.cli import CommandGroup
+from pathlib import Path
 
-cli = CommandGroup("routes")
+import click
+
+from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
+from neve.routes.importer import import_routes
+from neve.routes.lines import read_route_lines
+from neve.routes.models import Route
+
+cli = CommandGroup("routes", help="Manage ascent and descent routes.")
+
+
+@cli.command("import")
+@click.argument("path", metavar="FILE", type=INPUT_FILE)
+@click.option(
+    "--photo-directory",
+    type=click.Path(exists=True, file_okay=False, path_type=Path),
+    help="Directory of the files that the `photos` property names. Default: photos/ beside FILE.",
+)
+@dry_run_option
+def import_route_file(path: Path, photo_directory: Path | None, dry_run: bool) -> None:
+    """Create or update a route for each line of a GPX, KML, KMZ or GeoJSON file."""
+    lines = read_route_lines(path.read_bytes(), path.name)
+    if dry_run:
+        print_json(
+            [
+                {"name": line.name, "point_count": line.point_count, "length_m": line.length_m}
+                | line.attributes
+                for line in lines
+            ]
+        )
+        return
+    with open_transaction():
+        summary = _summarize_import(import_routes(lines, photo_directory or path.parent / "photos"))
+    click.echo(summary)
+
+
+def _summarize_import(routes: list[Route]) -> str:
+    drafts = [route for route in routes if not route.is_published]
+    counts = f"Imported routes: {len(routes) - len(drafts)} published, {len(drafts)} in draft."
+    return "\n".join([counts, *map(_describe_draft, drafts)])
+
+
+def _describe_draft(route: Route) -> str:
+    if route.is_complete:
+        return f"  {route.id}: left unpublished by an editor"
+    return f"  {route.id}: no {', '.join(route.missing_columns)}"

@@ -9,6 +9,9 @@ from neve.photos.models import Photo
 
 KINDS = ("ascent", "descent")
 DIFFICULTIES = (1, 2, 3, 4)
+MAX_ID_LENGTH = 80
+MAX_NAME_LENGTH = 200
+MAX_CHARACTERISTICS_LENGTH = 10_000
 
 
 class RoutePhoto(Model):
@@ -24,7 +27,7 @@ class RoutePhoto(Model):
 
 
 class Route(Model):
-    """A route. Change it through `routes.service`, which records the change for phones."""
+    """A route. Change it inside `service.edit_routes`, which records the change for phones."""
 
     __tablename__ = "routes"
     __table_args__ = (
@@ -64,6 +67,15 @@ class Route(Model):
     photo_links: Mapped[list[RoutePhoto]] = relationship(
         order_by=RoutePhoto.position, cascade="all, delete-orphan"
     )
+
+    @property
+    def missing_columns(self) -> list[str]:
+        """The columns that need a value before the route can be published."""
+        return [name for name in ("sector_id", "ates", "difficulty") if getattr(self, name) is None]
+
+    @property
+    def is_complete(self) -> bool:
+        return not self.missing_columns
 
     @property
     def cells(self) -> list[str]:

@@ -1,0 +1,82 @@
+"""The feature properties that an import reads, as people type them in an attribute table."""
+
+import re
+from collections.abc import Mapping
+from typing import Any
+
+from marshmallow import EXCLUDE, Schema, ValidationError, fields, pre_load, validate
+from slugify import slugify
+
+from neve.cells import CELLS
+from neve.database import JsonObject
+from neve.routes.models import DIFFICULTIES, MAX_CHARACTERISTICS_LENGTH, MAX_NAME_LENGTH
+
+KIND_SPELLINGS = {"ascent": ["ascent", "montee"], "descent": ["descent", "descente"]}
+ATES_SPELLINGS = {
+    "simple": ["simple", "1"],
+    "challenging": ["challenging", "exigeant", "2"],
+    "complex": ["complex", "complexe", "3"],
+}
+DIFFICULTY_SPELLINGS = {difficulty: [str(difficulty)] for difficulty in DIFFICULTIES}
+BOOLEAN_SPELLINGS = {
+    True: ["true", "vrai", "yes", "oui", "1"],
+    False: ["false", "faux", "no", "non", "0"],
+}
+
+
+class Choice(fields.Field):
+    """One of a few values, in any of its spellings and regardless of case and accents."""
+
+    def __init__(self, spellings: Mapping[Any, list[str]]) -> None:
+        super().__init__()
+        self.spellings = spellings
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
+        text = re.sub(r"[.,]0+$", "", str(value))
+        spelling = slugify(text) if text[:1].isalpha() else text
+        for choice, spellings in self.spellings.items():
+            if spelling in spellings:
+                return choice
+        choices = ", ".join(str(choice).lower() for choice in self.spellings)
+        raise ValidationError(f"Expected one of {choices}, got {value!r}.")
+
+
+class DelimitedList(fields.List):
+    """A JSON array, or text separated by commas or semicolons, since KML has no arrays."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, str):
+            value = [item.strip() for item in re.split("[,;]", value) if item.strip()]
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
+def _create_text_field(max_length: int) -> fields.String:
+    no_nul = validate.ContainsNoneOf("\0", error="Must not contain a NUL character.")
+    return fields.String(validate=[validate.Length(max=max_length), no_nul])
+
+
+class RouteAttributesSchema(Schema):
+    class Meta:
+        unknown = EXCLUDE
+
+    name = _create_text_field(MAX_NAME_LENGTH)
+    name_fr = _create_text_field(MAX_NAME_LENGTH)
+    name_en = _create_text_field(MAX_NAME_LENGTH)
+    characteristics_fr = _create_text_field(MAX_CHARACTERISTICS_LENGTH)
+    characteristics_en = _create_text_field(MAX_CHARACTERISTICS_LENGTH)
+    sector_id = fields.Function(deserialize=lambda value: str(value))
+    kind = Choice(KIND_SPELLINGS)
+    ates = Choice(ATES_SPELLINGS)
+    difficulty = Choice(DIFFICULTY_SPELLINGS)
+    premium = Choice(BOOLEAN_SPELLINGS)
+    overhead_cells = DelimitedList(fields.String(validate=validate.OneOf(CELLS)))
+    photos = DelimitedList(_create_text_field(MAX_NAME_LENGTH))
+
+    @pre_load
+    def drop_empty_properties(self, properties: JsonObject, **_: Any) -> JsonObject:
+        """An empty property is an absent one, so it never erases a stored value."""
+        values = {
+            key: value.strip() if isinstance(value, str) else value
+            for key, value in properties.items()
+        }
+        return {key: value for key, value in values.items() if value not in (None, "", [])}
