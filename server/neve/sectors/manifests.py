@@ -13,6 +13,7 @@ from sqlalchemy import select
 from neve.database import JsonObject
 from neve.extensions import db
 from neve.files.models import StoredFile
+from neve.guide.service import list_guide_file_keys
 from neve.photos.models import Photo
 from neve.routes.models import Route, RoutePhoto
 from neve.sectors.models import Sector
@@ -59,8 +60,9 @@ class Manifest:
 
 def build_manifests(sectors: Sequence[Sector]) -> list[Manifest]:
     route_ids, photo_keys = _load_published_routes(sectors)
+    guide_keys = list_guide_file_keys()
     keys = {
-        sector.id: {*sector.map.file_keys, *photo_keys[sector.id]}
+        sector.id: {*sector.map.file_keys, *photo_keys[sector.id], *guide_keys}
         for sector in sectors
         if sector.map
     }
