@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
+import { formatCoordinates } from '../domain/coordinates';
 import { getLocalizedField } from '../domain/language';
 import { createTimeFormatters } from '../domain/timeFormat';
 import { createUnitFormatters } from '../domain/units';
@@ -12,6 +13,7 @@ const selectFormatters = createSelector(
   (language, units, timeZone) => ({
     ...createTimeFormatters(language, timeZone),
     ...createUnitFormatters(language, units),
+    formatCoordinates: (point) => formatCoordinates(point, language),
     localizeField: (record, fieldName) => getLocalizedField(record, fieldName, language),
   }),
 );
