@@ -18,6 +18,10 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
     if missing_names:
         raise ConfigurationError(f"Missing environment variables: {', '.join(missing_names)}.")
+    if not environment["DATABASE_URL"].startswith(("postgres://", "postgresql://", "postgresql+")):
+        raise ConfigurationError(
+            "DATABASE_URL must have the form postgresql://user:password@host/database."
+        )
 
     database_url = make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg")
     return {

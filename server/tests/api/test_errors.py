@@ -1,0 +1,27 @@
+import pytest
+
+from neve.app import create_app
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "expected_code"), [("GET", "/unknown", 404), ("POST", "/bulletin", 405)]
+)
+def test_error_is_json(client, method, path, expected_code):
+    response = client.open(path, method=method)
+
+    assert (response.status_code, response.json["code"]) == (expected_code, expected_code)
+
+
+@pytest.mark.parametrize("path", ["/health", "/bulletin", "/files/a.webp"])
+def test_unreachable_database_gives_503(environment, tmp_path, path):
+    app = create_app(environment | {"DATABASE_URL": f"postgresql:///neve?host={tmp_path}"})
+
+    response = app.test_client().get(path)
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
+
+
+def test_reading_does_not_need_redis(app, environment, tmp_path):
+    app_without_redis = create_app(environment | {"REDIS_URL": f"unix://{tmp_path}/redis.sock"})
+
+    assert app_without_redis.test_client().get("/bulletin").status_code == 200
