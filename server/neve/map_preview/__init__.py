@@ -1,0 +1,1 @@
+"""The console's map, in the style of the app."""
