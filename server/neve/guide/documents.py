@@ -1,6 +1,7 @@
 """Reads one Markdown file of a guidebook directory."""
 
 import os
+from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import unquote
@@ -10,7 +11,7 @@ from yaml import YAMLError
 
 from neve.errors import InputError
 from neve.guide.content import MAX_BODY_LENGTH, MAX_TITLE_LENGTH, validate_text
-from neve.guide.markdown import list_image_targets, split_leading_heading
+from neve.guide.markdown import list_image_targets, normalize_markdown, split_leading_heading
 
 MAX_FILE_SIZE_KB = 250
 
@@ -27,12 +28,19 @@ class Document:
 EMPTY_DOCUMENT = Document(title="", body="", image_paths={})
 
 
-def read_document(path: Path, root_directory: Path) -> Document:
-    title, body = _split_title(_read_text(path))
+def get_path_key(path: Path) -> str:
+    """Ignore case and Unicode composition, as the file system of macOS does."""
+    return normalize("NFC", os.path.normpath(path)).lower()
+
+
+def read_document(path: Path, paths_by_key: Mapping[str, Path]) -> Document:
+    """`paths_by_key` holds the files that an image can name, by `get_path_key`."""
+    text = normalize_markdown(_read_text(path))
+    validate_text(text, MAX_BODY_LENGTH)
+    title, body = _split_title(text)
     validate_text(title, MAX_TITLE_LENGTH)
-    validate_text(body, MAX_BODY_LENGTH)
     image_paths = {
-        target: _resolve_image_path(target, path.parent, root_directory)
+        target: _resolve_image_path(target, path.parent, paths_by_key)
         for target in list_image_targets(body)
     }
     return Document(title, body, image_paths)
@@ -60,11 +68,12 @@ def _split_title(text: str) -> tuple[str, str]:
     return title, body if heading == title else content
 
 
-def _resolve_image_path(target: str, page_directory: Path, root_directory: Path) -> Path:
+def _resolve_image_path(
+    target: str, page_directory: Path, paths_by_key: Mapping[str, Path]
+) -> Path:
     relative_path = unquote(target).replace("\\", "/")
-    path = Path(os.path.normpath(page_directory / relative_path))
-    # Path.is_file raises for a name as long as a data: URL.
-    if not (path.is_relative_to(root_directory) and os.path.isfile(path)):  # noqa: PTH113
+    path = paths_by_key.get(get_path_key(page_directory / relative_path))
+    if path is None:
         raise InputError(
             "The image “%(target)s” is not a file in the guidebook's directory.",
             target=relative_path[:100],

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from unicodedata import normalize
 
 from markdown_it import MarkdownIt
 from markdown_it.common.utils import unescapeAll
@@ -17,6 +18,12 @@ _TARGET_PATTERN = re.compile(
     re.MULTILINE,
 )
 _UNPARSED_IMAGE_PATTERN = re.compile(r"!\[[^\[\]]*\][(\[].{0,80}|<img\b.{0,80}", re.IGNORECASE)
+_MARKER_SPACE_PATTERN = re.compile(r"^( *(?:#{1,6}|[-*+>]|\d+[.)]))\xa0", re.MULTILINE)
+
+
+def normalize_markdown(text: str) -> str:
+    """Compose accents, and replace the no-break space that French keyboards type after "#"."""
+    return _MARKER_SPACE_PATTERN.sub(r"\1 ", normalize("NFC", text))
 
 
 def render_html(body: str) -> str:

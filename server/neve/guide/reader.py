@@ -12,7 +12,7 @@ from pathlib import Path
 from slugify import slugify
 
 from neve.errors import InputError
-from neve.guide.documents import EMPTY_DOCUMENT, Document, read_document
+from neve.guide.documents import EMPTY_DOCUMENT, Document, get_path_key, read_document
 
 _NUMBERED_NAME_PATTERN = re.compile(r"(?P<number>[0-9]+)(?P<label>.*)")
 _FILE_NAME_PATTERN = re.compile(r"(?P<name>.+)[._-](?P<language>fr|en)\.md", re.IGNORECASE)
@@ -41,6 +41,7 @@ class SourceChapter:
 def read_guide_directory(root_directory: Path) -> list[SourceChapter]:
     """Return the chapters in order, or raise an InputError that names the file at fault."""
     root_directory = root_directory.resolve()
+    paths_by_key = _index_files(root_directory)
     # Chapter directory name → file name without its language → language → document.
     documents: dict[str, dict[str, dict[str, Document]]] = {}
     for path in _list_markdown_paths(root_directory):
@@ -49,7 +50,7 @@ def read_guide_directory(root_directory: Path) -> list[SourceChapter]:
             translations = documents.setdefault(chapter_name, {}).setdefault(file_name, {})
             if language in translations:
                 raise InputError("Another file has the same name and language.")
-            translations[language] = read_document(root_directory / path, root_directory)
+            translations[language] = read_document(root_directory / path, paths_by_key)
         except InputError as error:
             raise InputError("%(file_name)s: %(cause)s", file_name=path, cause=error) from error
     if not documents:
@@ -59,6 +60,16 @@ def read_guide_directory(root_directory: Path) -> list[SourceChapter]:
         _build_chapter(chapter_id, name, documents[name])
         for chapter_id, name in _index_numbered_names(list(documents)).items()
     ]
+
+
+def _index_files(root_directory: Path) -> dict[str, Path]:
+    paths_by_key: dict[str, Path] = {}
+    for path in filter(Path.is_file, root_directory.rglob("*")):
+        if paths_by_key.setdefault(get_path_key(path), path) != path:
+            raise InputError(
+                "The name of “%(name)s” differs from another file's by case only.", name=path.name
+            )
+    return paths_by_key
 
 
 def _list_markdown_paths(root_directory: Path) -> list[Path]:
@@ -89,7 +100,15 @@ def _index_numbered_names(names: list[str]) -> dict[str, str]:
         entries.append((int(match["number"]), slugify(match["label"]) or match["number"], name))
 
     names_by_id: dict[str, str] = {}
-    for _, entry_id, name in sorted(entries):
+    names_by_number: dict[int, str] = {}
+    for number, entry_id, name in sorted(entries):
+        if names_by_number.setdefault(number, name) != name:
+            raise InputError(
+                "“%(name)s” and “%(other_name)s” have the same number. "
+                "The two languages of one page must share one name.",
+                name=names_by_number[number],
+                other_name=name,
+            )
         if entry_id in names_by_id:
             raise InputError(
                 "“%(name)s” and “%(other_name)s” must differ by more than their number.",
