@@ -20,11 +20,16 @@ RATINGS_BY_STYLE = {
 OUTLINE_STYLE = "area_styles"
 # In order of precedence. Property names are compared as slugs.
 RATING_PROPERTIES = ("rating", "ates", "ates-rating", "ates-class", "eeta", "classe", "class")
-RATINGS_BY_VALUE = {
-    **dict.fromkeys(("1", "simple"), "simple"),
-    **dict.fromkeys(("2", "challenging", "exigeant"), "challenging"),
-    **dict.fromkeys(("3", "complex", "complexe"), "complex"),
+# CalTopo gives every polygon this property.
+CALTOPO_PROPERTY = ("class", "Shape")
+RATINGS_BY_NAME = {
+    "simple": "simple",
+    "challenging": "challenging",
+    "exigeant": "challenging",
+    "complex": "complex",
+    "complexe": "complex",
 }
+RATINGS_BY_VALUE = RATINGS_BY_NAME | {"1": "simple", "2": "challenging", "3": "complex"}
 
 
 class RatedPolygon(NamedTuple):
@@ -54,39 +59,38 @@ def count_ratings(zones: Iterable[RatedPolygon]) -> dict[str, int]:
 
 
 def _parse_rating(feature: Feature, number: int) -> str:
+    """Read the class from a property, the style or the name. Those that state one must agree."""
     label = f"{number} ({feature.name})" if feature.name else number
-    style_rating = RATINGS_BY_STYLE.get(feature.style)
     value = _find_rating_value(feature)
-    if value is None:
-        if style_rating is None:
-            raise InputError(
-                "Polygon %(label)s has no ATES class. Give it a “rating” property:"
-                " simple, challenging or complex.",
-                label=label,
-            )
-        return style_rating
-
-    rating = RATINGS_BY_VALUE.get(value.lower().removesuffix(".0"))
-    if rating is None:
+    property_rating = RATINGS_BY_VALUE.get(value.lower().removesuffix(".0"))
+    if value and property_rating is None:
         raise InputError(
             "Polygon %(label)s has the unknown ATES class “%(value)s”."
             " Expected simple (1), challenging (2) or complex (3).",
             label=label,
             value=value,
         )
-    if style_rating not in (None, rating):
+    style_rating = RATINGS_BY_STYLE.get(feature.style)
+    name_rating = RATINGS_BY_NAME.get(feature.name.lower())
+    ratings = {rating for rating in (property_rating, style_rating, name_rating) if rating}
+    if not ratings:
         raise InputError(
-            "Polygon %(label)s has the class “%(value)s” but the style of another class.",
+            "Polygon %(label)s has no ATES class. Give it the name or the “rating” property"
+            " simple, challenging or complex.",
             label=label,
-            value=value,
         )
-    return rating
+    if len(ratings) > 1:
+        raise InputError(
+            "The name, style and properties of polygon %(label)s state different ATES classes.",
+            label=label,
+        )
+    return ratings.pop()
 
 
-def _find_rating_value(feature: Feature) -> str | None:
+def _find_rating_value(feature: Feature) -> str:
     values = {
         slugify(name): str(value).strip()
         for name, value in feature.properties.items()
-        if value is not None
+        if value is not None and (name, value) != CALTOPO_PROPERTY
     }
-    return next((values[name] for name in RATING_PROPERTIES if values.get(name)), None)
+    return next((values[name] for name in RATING_PROPERTIES if values.get(name)), "")

@@ -17,9 +17,7 @@ class AtesArea(Model):
     # The union of the zones.
     outline: Mapped[JsonObject]
 
-    zones: Mapped[list["AtesZone"]] = relationship(
-        back_populates="area", cascade="all, delete-orphan"
-    )
+    zones: Mapped[list["AtesZone"]] = relationship(cascade="all, delete-orphan")
 
 
 class AtesZone(Model):
@@ -31,5 +29,3 @@ class AtesZone(Model):
     )
     rating: Mapped[str]
     geometry: Mapped[JsonObject]
-
-    area: Mapped[AtesArea] = relationship(back_populates="zones")

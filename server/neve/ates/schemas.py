@@ -13,7 +13,7 @@ class PolygonSchema(Schema):
 
 class AtesZoneSchema(Schema):
     id = fields.String(required=True)
-    area = fields.String(attribute="area.name", required=True)
+    area = fields.String(required=True)
     rating = fields.String(required=True, validate=validate.OneOf(ATES_RATINGS))
     geometry = fields.Nested(PolygonSchema, required=True)
 

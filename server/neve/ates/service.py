@@ -20,6 +20,8 @@ MAX_NAME_LENGTH = 100
 COORDINATE_PRECISION_DEG = 1e-6
 # About 2 m. Gaps up to twice as wide between zones are drawing errors, not unrated terrain.
 SLIVER_RADIUS_DEG = 2e-5
+# Two areas that share more of the smaller one are versions of the same area, not neighbours.
+MAX_OVERLAP_FRACTION = 0.5
 
 
 def list_areas() -> Sequence[AtesArea]:
@@ -29,16 +31,20 @@ def list_areas() -> Sequence[AtesArea]:
 
 def describe_zones(areas: Sequence[AtesArea]) -> JsonObject:
     """Return the content of /ates. The most exposed zones come last, so they are drawn on top."""
-    zones = [zone for area in areas for zone in area.zones]
+    zones: list[JsonObject] = [
+        {"id": zone.id, "area": area.name, "rating": zone.rating, "geometry": zone.geometry}
+        for area in areas
+        for zone in area.zones
+    ]
     rated_area = shapely.union_all([shape(area.outline) for area in areas])
     return {
-        "zones": sorted(zones, key=lambda zone: (ATES_RATINGS.index(zone.rating), zone.id)),
+        "zones": sorted(zones, key=lambda zone: (ATES_RATINGS.index(zone["rating"]), zone["id"])),
         "rated_area": _encode_geometry(rated_area) if areas else None,
     }
 
 
 def build_area(name: str, rated_polygons: Sequence[RatedPolygon]) -> AtesArea:
-    """Return an unsaved area with valid polygons, after checking that it is in the range."""
+    """Return an unsaved area with valid polygons, after checking its position."""
     area_id = slugify(name)
     if not area_id or len(name) > MAX_NAME_LENGTH:
         raise InputError(
@@ -50,11 +56,7 @@ def build_area(name: str, rated_polygons: Sequence[RatedPolygon]) -> AtesArea:
         for part in _repair_polygon(polygon)
     ]
     outline = _compute_outline([part.polygon for part in parts])
-    range_bounds = require_range().bounds
-    if not outline.intersects(shapely.box(*range_bounds)):
-        raise InputError(
-            "No zone is inside the range, %(bounds)s.", bounds=format_bounds(range_bounds)
-        )
+    _validate_outline(area_id, outline)
     zones = [
         AtesZone(id=f"{area_id}:{number}", rating=rating, geometry=_encode_geometry(polygon))
         for number, (rating, polygon) in enumerate(parts, start=1)
@@ -77,6 +79,24 @@ def delete_area(name: str) -> AtesArea:
         raise InputError("No ATES area has the name “%(name)s”.", name=name)
     db.session.delete(area)
     return area
+
+
+def _validate_outline(area_id: str, outline: shapely.Geometry) -> None:
+    range_bounds = require_range().bounds
+    if not outline.intersects(shapely.box(*range_bounds)):
+        raise InputError(
+            "No zone is inside the range, %(bounds)s.", bounds=format_bounds(range_bounds)
+        )
+    # A revision imported under another name would leave the superseded ratings on the map.
+    for other_area in db.session.scalars(select(AtesArea).where(AtesArea.id != area_id)):
+        other_outline = shape(other_area.outline)
+        overlap = outline.intersection(other_outline)
+        if overlap.area > MAX_OVERLAP_FRACTION * min(outline.area, other_outline.area):
+            raise InputError(
+                "The area “%(name)s” already rates this terrain."
+                " Use that name to replace its zones, or delete it first.",
+                name=other_area.name,
+            )
 
 
 def _repair_polygon(polygon: shapely.Polygon) -> list[shapely.Polygon]:

@@ -1,5 +1,3 @@
-import shutil
-import tempfile
 from pathlib import Path
 
 import click
@@ -7,12 +5,8 @@ import click
 from neve.cli import INPUT_FILE, CommandGroup, open_transaction
 from neve.maps.importer import import_terrain
 from neve.maps.progress_bar import show_progress_bar
-from neve.terrain.build import build_archives
-from neve.terrain.elevation_model import open_model
-from neve.terrain.features import FeatureIndex
+from neve.terrain.build import build_archives_from_files
 from neve.terrain.geodesy import Bounds, format_bounds
-from neve.terrain.model_source import normalize_model
-from neve.terrain.osm import read_osm_features
 
 cli = CommandGroup("terrain", help="Build the map from an elevation model.")
 
@@ -66,14 +60,9 @@ def build_terrain_archives(
     model_path: Path, osm_path: Path | None, bbox: Bounds | None, output_directory: Path
 ) -> None:
     """Write the three PMTiles archives, without configuration or database."""
-    with tempfile.TemporaryDirectory() as directory:
-        normalized_path = Path(directory, "model.tif")
-        bounds = normalize_model(model_path, normalized_path, bbox)
-        base_features = read_osm_features(osm_path, bounds) if osm_path else FeatureIndex([])
-        with open_model(normalized_path) as model, show_progress_bar("Building the map") as report:
-            paths = build_archives(model, bounds, base_features, Path(directory), report)
-        # An interrupted build leaves the previous archives in place.
-        output_directory.mkdir(parents=True, exist_ok=True)
-        for path in paths.values():
-            output_path = shutil.copy(path, output_directory)
-            click.echo(f"{output_path}: {path.stat().st_size / 10**6:.2f} MB")
+    with show_progress_bar("Building the map") as report_progress:
+        paths = build_archives_from_files(
+            model_path, osm_path, bbox, output_directory, report_progress
+        )
+    for path in paths.values():
+        click.echo(f"{path}: {path.stat().st_size / 10**6:.2f} MB")

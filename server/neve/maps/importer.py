@@ -14,6 +14,7 @@ from neve.maps.service import (
     store_path,
 )
 from neve.mountain_range.service import require_range
+from neve.routes.service import remeasure_routes
 from neve.sectors.maps import MapSources, build_sector_maps, clip_sector
 from neve.sectors.service import list_sectors
 from neve.terrain.build import ProgressCallback, build_archives, ignore_progress
@@ -66,6 +67,8 @@ def import_terrain(
                 MapSources(model, base_features, archive_paths, bounds),
                 lambda fraction: report_progress(1 - (1 - fraction) * (1 - ARCHIVES_FRACTION)),
             )
+            # Last, because it locks the routes against editors until the commit.
+            remeasure_routes(model)
         return db.session.merge(
             RangeMap(
                 id=RANGE_MAP_ID,

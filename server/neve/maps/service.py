@@ -18,6 +18,8 @@ from neve.terrain.features import FeatureIndex
 from neve.terrain.geodesy import Bounds
 from neve.terrain.osm import read_osm_features
 
+LOCK_KEY = func.hashtext("maps")
+
 
 def find_range_map() -> RangeMap | None:
     return db.session.get(RangeMap, RANGE_MAP_ID)
@@ -27,7 +29,7 @@ def find_range_map() -> RangeMap | None:
 def open_elevation_model() -> Iterator[ElevationModel]:
     range_map = find_range_map()
     if range_map is None:
-        raise InputError("The range has no elevation model. Run `terrain import` first.")
+        raise InputError("The range has no elevation model. Import the terrain first.")
     with create_local_copy(range_map.model_key) as path, open_model(path) as model:
         yield model
 
@@ -48,12 +50,17 @@ def create_local_copy(key: str, file_name: str | None = None) -> Iterator[Path]:
         yield path
 
 
+def try_lock_maps() -> bool:
+    """Take the lock of `lock_maps` if it is free."""
+    return db.session.execute(select(func.pg_try_advisory_xact_lock(LOCK_KEY))).scalar_one()
+
+
 def lock_maps() -> None:
     """Exclude other terrain and sector imports until this transaction ends.
 
     Without it, a sector could be extracted from archives that are being replaced.
     """
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("maps"))))
+    db.session.execute(select(func.pg_advisory_xact_lock(LOCK_KEY)))
 
 
 def store_path(path: Path) -> str:

@@ -1,5 +1,9 @@
 """Reads sectors from a geodata file."""
 
+from collections.abc import Iterable
+from itertools import combinations
+from pathlib import PurePath
+
 import shapely
 from slugify import slugify
 
@@ -13,7 +17,7 @@ MAX_NAME_LENGTH = 100
 
 
 def parse_sectors(content: bytes, file_name: str) -> list[Sector]:
-    """Return one unsaved sector per named polygon. Its id is its `id` property, or its name."""
+    """Return one unsaved sector per polygon. A single polygon's name defaults to the file's."""
     features = [feature for feature in read_features(content, file_name) if feature.polygons]
     if not features:
         raise InputError("The file holds no polygon. Draw each sector as a named polygon.")
@@ -23,18 +27,26 @@ def parse_sectors(content: bytes, file_name: str) -> list[Sector]:
             count=len(features),
             limit=MAX_SECTOR_COUNT,
         )
-    sectors: dict[str, Sector] = {}
-    for number, feature in enumerate(features, start=1):
-        sector = _parse_sector(feature, number)
-        if sector.id in sectors:
-            raise InputError("Two sectors have the id or name “%(id)s”.", id=sector.id)
-        sectors[sector.id] = sector
-    return list(sectors.values())
+    default_name = PurePath(file_name).stem if len(features) == 1 else ""
+    sectors = [
+        _parse_sector(feature, number, default_name)
+        for number, feature in enumerate(features, start=1)
+    ]
+    validate_uniqueness(sectors)
+    return sectors
 
 
-def _parse_sector(feature: Feature, number: int) -> Sector:
-    name = feature.name.strip()
-    sector_id = slugify(str(feature.properties.get("id") or name), max_length=MAX_NAME_LENGTH)
+def validate_uniqueness(sectors: Iterable[Sector]) -> None:
+    for first, second in combinations(sectors, 2):
+        if slugify(first.name) == slugify(second.name):
+            raise InputError("Two sectors have the name “%(name)s”.", name=second.name)
+        if first.id == second.id:
+            raise InputError("Two sectors have the id “%(id)s”.", id=second.id)
+
+
+def _parse_sector(feature: Feature, number: int, default_name: str) -> Sector:
+    name = " ".join((feature.name or default_name).split())
+    sector_id = slugify(_find_id(feature) or name, max_length=MAX_NAME_LENGTH)
     if not sector_id or not 0 < len(name) <= MAX_NAME_LENGTH:
         raise InputError(
             "Polygon %(number)s needs a name of 1 to %(limit)s characters.",
@@ -45,3 +57,9 @@ def _parse_sector(feature: Feature, number: int) -> Sector:
     if west == east or south == north:
         raise InputError("The sector “%(name)s” has no area.", name=name)
     return Sector(id=sector_id, name=name, bbox=[west, south, east, north])
+
+
+def _find_id(feature: Feature) -> str | None:
+    """Ignore a numeric `id`: QGIS numbers the rows of every file from 1."""
+    value = feature.properties.get("id")
+    return value if isinstance(value, str) and not value.strip().isdecimal() else None

@@ -1,12 +1,11 @@
 """Writes PMTiles archives and extracts parts of them."""
 
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
 from pmtiles import writer
-from pmtiles.reader import MmapSource, Reader
+from pmtiles.reader import MmapSource, Reader, all_tiles
 from pmtiles.tile import Compression, TileType, zxy_to_tileid
 
 from neve.terrain.geodesy import Bounds
@@ -20,14 +19,16 @@ class Tileset:
     metadata: dict[str, object]
 
 
-@contextmanager
-def open_archive(path: Path) -> Iterator[Reader]:
+def read_tiles(path: Path) -> Iterator[tuple[Tile, bytes]]:
+    # `Reader.get` decodes the whole directory again for each tile.
     with path.open("rb") as file:
-        yield Reader(MmapSource(file))
+        for coordinates, content in all_tiles(MmapSource(file)):
+            yield Tile(*coordinates), content
 
 
 def read_tileset(path: Path) -> Tileset:
-    with open_archive(path) as archive:
+    with path.open("rb") as file:
+        archive = Reader(MmapSource(file))
         header = archive.header()
         zooms = range(header["min_zoom"], header["max_zoom"] + 1)
         return Tileset(header["tile_type"], zooms, archive.metadata())
@@ -61,7 +62,9 @@ def write_archive(
 
 def extract_archive(source_path: Path, output_path: Path, bounds: Bounds) -> None:
     """Copy the whole tiles that intersect `bounds`, which must be inside the source's bounds."""
-    with open_archive(source_path) as source:
-        write_archive(
-            output_path, read_tileset(source_path), bounds, lambda tile: source.get(*tile)
-        )
+    tileset = read_tileset(source_path)
+    selected_tiles = set(list_tiles(bounds, tileset.zooms))
+    contents = {
+        tile: content for tile, content in read_tiles(source_path) if tile in selected_tiles
+    }
+    write_archive(output_path, tileset, bounds, lambda tile: contents[tile])

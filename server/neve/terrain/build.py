@@ -1,6 +1,8 @@
 """Builds the three archives of a map."""
 
 import math
+import shutil
+import tempfile
 from collections.abc import Callable
 from functools import partial
 from itertools import count
@@ -9,9 +11,11 @@ from pathlib import Path
 from pmtiles.tile import TileType
 
 from neve.terrain.archives import Tileset, write_archive
-from neve.terrain.elevation_model import ElevationModel
+from neve.terrain.elevation_model import ElevationModel, open_model
 from neve.terrain.features import LAYER_NAMES, FeatureIndex
 from neve.terrain.geodesy import EQUATOR_LENGTH_M, Bounds
+from neve.terrain.model_source import normalize_model
+from neve.terrain.osm import read_osm_features
 from neve.terrain.raster_tiles import ELEVATION_TILE_SIZE, render_elevation_tile, render_slope_tile
 from neve.terrain.tiles import Tile, list_tiles
 from neve.terrain.vector_tiles import render_vector_tile
@@ -63,6 +67,24 @@ def build_archives(
     for name, tileset in tilesets.items():
         write_archive(paths[name], tileset, bounds, partial(render_tile, name))
     return paths
+
+
+def build_archives_from_files(
+    model_path: Path,
+    osm_path: Path | None,
+    bbox: Bounds | None,
+    output_directory: Path,
+    report_progress: ProgressCallback = ignore_progress,
+) -> dict[str, Path]:
+    """Run `build_archives` on an operator's files. A failure leaves `output_directory` as it is."""
+    with tempfile.TemporaryDirectory() as directory:
+        normalized_path = Path(directory, "model.tif")
+        bounds = normalize_model(model_path, normalized_path, bbox)
+        base_features = read_osm_features(osm_path, bounds) if osm_path else FeatureIndex([])
+        with open_model(normalized_path) as model:
+            paths = build_archives(model, bounds, base_features, Path(directory), report_progress)
+        output_directory.mkdir(parents=True, exist_ok=True)
+        return {name: Path(shutil.copy(path, output_directory)) for name, path in paths.items()}
 
 
 def _define_tilesets(model: ElevationModel, bounds: Bounds) -> dict[str, Tileset]:

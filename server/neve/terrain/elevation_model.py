@@ -40,9 +40,7 @@ class ElevationModel:
     def __init__(self, dataset: DatasetReader) -> None:
         self.dataset = dataset
         self.georeference = Georeference(dataset)
-        self.resolution_m = round(
-            float(max(self.georeference.cell_width_m, self.georeference.cell_height_m)), 1
-        )
+        self.resolution_m = round(self.georeference.cell_size_m, 1)
         self._get_block = lru_cache(MAX_CACHED_BLOCK_COUNT)(lambda index: _Block(self, index))
 
     def find_grid_cells(self, world_ys: np.ndarray, world_xs: np.ndarray) -> np.ndarray:

@@ -16,17 +16,18 @@ class Georeference:
         centre_steps = self.measure_steps(
             np.array([dataset.height / 2]), np.array([dataset.width / 2])
         )
-        self.cell_height_m, self.cell_width_m = np.linalg.norm(centre_steps, axis=1).ravel()
+        # The longer side of a cell.
+        self.cell_size_m = float(np.linalg.norm(centre_steps, axis=1).max())
 
     def locate_cells(self, rows: np.ndarray, columns: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
         """Return the longitudes and latitudes of cells."""
-        x, y = self._transform * (columns + 0.5, rows + 0.5)
+        x, y = self._transform @ (columns + 0.5, rows + 0.5)
         return self._transformer.transform(x, y)
 
     def find_cells(self, longitudes: np.ndarray, latitudes: np.ndarray) -> np.ndarray:
         """Return the rows and columns of positions, stacked on the first axis."""
         x, y = self._transformer.transform(longitudes, latitudes, direction="INVERSE")
-        columns, rows = ~self._transform * (x, y)
+        columns, rows = ~self._transform @ (x, y)
         return np.stack([rows, columns]) - 0.5
 
     def measure_steps(self, rows: np.ndarray, columns: np.ndarray) -> np.ndarray:

@@ -7,8 +7,8 @@ from pathlib import Path, PurePosixPath
 
 import numpy as np
 import rasterio
-from affine import Affine
 from pyproj import CRS
+from rasterio import Affine
 from rasterio.enums import ColorInterp
 from rasterio.errors import NotGeoreferencedWarning, RasterioIOError
 from rasterio.io import DatasetReader
@@ -30,13 +30,19 @@ MIN_ELEVATION_M = -450
 MAX_ELEVATION_M = 8900
 # Finer cells are averaged: they show boulders and ditches that the snowpack covers.
 MIN_CELL_SIZE_M = 5
+# Coarser cells average steep slopes away.
+MAX_CELL_SIZE_M = 100
 MAX_SIDE_LENGTH_KM = 200
 MAX_UNPACKED_SIZE_MB = 4000
 # Cells kept around the bounds, so that slope and interpolation are exact up to the edge.
 MARGIN_CELL_COUNT = 8
 # Rounding to 1/64 m halves the stored file and changes no slope by more than 0.1°.
 ELEVATION_STEP_M = 1 / 64
-GDAL_CACHE_SIZE_BYTES = 256 * 2**20
+GDAL_OPTIONS = {
+    "GDAL_CACHEMAX": 256 * 2**20,
+    # GDAL opens a sidecar file, such as a mask, with any driver.
+    "GDAL_DISABLE_READDIR_ON_OPEN": "EMPTY_DIR",
+}
 
 
 def normalize_model(source_path: Path, output_path: Path, bbox: Bounds | None) -> list[float]:
@@ -45,10 +51,11 @@ def normalize_model(source_path: Path, output_path: Path, bbox: Bounds | None) -
     The CRS and the cell alignment stay the same. Returns the bounds of that part.
     """
     try:
-        with rasterio.Env(GDAL_CACHEMAX=GDAL_CACHE_SIZE_BYTES), _open_source(source_path) as source:
+        with rasterio.Env(**GDAL_OPTIONS), _open_source(source_path) as source:
             _validate_source(source)
             georeference = Georeference(source)
             bounds = _clip_bounds(_compute_bounds(source, georeference), bbox)
+            _validate_cell_size(georeference.cell_size_m)
             _write_model(source, georeference, bounds, output_path)
     except (RasterioIOError, zipfile.BadZipFile) as error:
         raise InputError(
@@ -61,7 +68,7 @@ def normalize_model(source_path: Path, output_path: Path, bbox: Bounds | None) -
 def _open_source(path: Path) -> DatasetReader:
     location = str(path.absolute())
     if path.suffix.lower() == ".zip":
-        location = f"/vsizip/{location}/{_find_zipped_model(path)}"
+        location = f"/vsizip/{{{location}}}/{_find_zipped_model(path)}"
     driver = DRIVERS.get(PurePosixPath(location).suffix.lower())
     if driver is None:
         raise InputError("The elevation model must be a .tif, .tiff, .hgt or .zip file.")
@@ -90,11 +97,22 @@ def _find_zipped_model(path: Path) -> str:
 
 
 def _validate_source(source: DatasetReader) -> None:
-    if not source.crs or not (source.crs.is_projected or source.crs.is_geographic):
+    has_crs = source.crs and (source.crs.is_projected or source.crs.is_geographic)
+    if not has_crs or source.transform.is_identity:
         raise InputError("The elevation model has no coordinate reference system.")
     data_band_count = sum(band != ColorInterp.alpha for band in source.colorinterp)
     if data_band_count != 1 or source.dtypes[0] == "uint8":
         raise InputError("The file is an image, such as a hillshade, and holds no elevations.")
+
+
+def _validate_cell_size(cell_size_m: float) -> None:
+    if round(cell_size_m) > MAX_CELL_SIZE_M:
+        raise InputError(
+            "The elevation model's cells are %(size)s m wide, which hides steep slopes."
+            " The limit is %(limit)s m.",
+            size=round(cell_size_m),
+            limit=MAX_CELL_SIZE_M,
+        )
 
 
 def _compute_bounds(source: DatasetReader, georeference: Georeference) -> list[float]:
@@ -153,8 +171,7 @@ def _find_window(
 def _write_model(
     source: DatasetReader, georeference: Georeference, bounds: Bounds, output_path: Path
 ) -> None:
-    cell_size_m = max(georeference.cell_width_m, georeference.cell_height_m)
-    factor = max(1, round(MIN_CELL_SIZE_M / cell_size_m))
+    factor = max(1, round(MIN_CELL_SIZE_M / georeference.cell_size_m))
     window = _find_window(source, georeference, bounds, MARGIN_CELL_COUNT * factor)
     metres_per_unit = _get_metres_per_unit(source)
     no_data_error = InputError(
@@ -174,7 +191,7 @@ def _write_model(
         dtype="float32",
         nodata=np.nan,
         crs=source.crs,
-        transform=source.window_transform(window) * Affine.scale(factor),
+        transform=source.window_transform(window) @ Affine.scale(factor),
         tiled=True,
         compress="zstd",
         predictor=3,

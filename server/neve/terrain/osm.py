@@ -18,12 +18,18 @@ TEXT_PROPERTIES = {"name": "name", "name:fr": "name_fr", "name:en": "name_en", "
 # Metres, the unit that the `ele` tag is defined in. A value such as "1,268" is ambiguous.
 ELEVATION_PATTERN = re.compile(r"(-?\d{1,4}(?:\.\d+|,\d{1,2})?) ?m?")
 LAKE_LABEL_MIN_ZOOM = 10
+MAX_EXTRACT_SIZE_MB = 100
 
 
 def read_osm_features(path: Path, bounds: Bounds) -> FeatureIndex:
     """Return the features of an .osm.pbf or .osm file that intersect `bounds`."""
     if path.suffix.lower() not in (".pbf", ".osm"):
         raise InputError("The OpenStreetMap extract must be an .osm.pbf or .osm file.")
+    if path.stat().st_size > MAX_EXTRACT_SIZE_MB * 10**6:
+        raise InputError(
+            "The OpenStreetMap extract is larger than %(limit)s MB. Clip it to the range.",
+            limit=MAX_EXTRACT_SIZE_MB,
+        )
     try:
         features = list(_read_features(path, shapely.box(*bounds)))
     except RuntimeError as error:

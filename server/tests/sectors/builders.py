@@ -1,10 +1,16 @@
 from io import BytesIO
 
+from shapely.geometry import box, mapping
+
 from neve.extensions import db
 from neve.files.service import store_file
 from neve.sectors.models import Sector, SectorMap
 from tests.maps.builders import build_archive_columns
 from tests.terrain.builders import BOUNDS
+
+
+def build_rectangle_feature(bounds=BOUNDS, **properties):
+    return {"type": "Feature", "properties": properties, "geometry": mapping(box(*bounds))}
 
 
 def create_sector(has_map=False, **overrides):
