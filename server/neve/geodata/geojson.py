@@ -15,7 +15,7 @@ from neve.errors import InputError
 from neve.geodata.features import Feature
 from neve.geodata.positions import parse_position
 
-NAME_PROPERTIES = ("name", "Name", "NAME", "title", "nom", "Nom", "NOM")
+NAME_PROPERTIES = ("name", "Name", "NAME", "title", "nom", "Nom", "NOM", "polygon_name")
 
 
 def parse_geojson(content: bytes) -> list[Feature]:
