@@ -4,12 +4,13 @@ export const MISSING_VALUE = '–';
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 
-// Each entry converts from the API's unit: °C, km/h, cm, or m for elevation and distance.
+// Each entry converts from the API's unit: °C, km/h, cm, mm, or m for elevation and distance.
 const UNITS = {
   metric: {
     temperature: { symbol: '°C', factor: 1 },
     speed: { symbol: 'km/h', factor: 1 },
     depth: { symbol: 'cm', factor: 1 },
+    rainfall: { symbol: 'mm', factor: 1 },
     elevation: { symbol: 'm', factor: 1 },
     distance: { symbol: 'km', factor: 1 / 1000 },
   },
@@ -17,6 +18,7 @@ const UNITS = {
     temperature: { symbol: '°F', factor: 1.8, offset: 32 },
     speed: { symbol: 'mph', frenchSymbol: 'mi/h', factor: 1000 / METERS_PER_MILE },
     depth: { symbol: 'in', frenchSymbol: 'po', factor: 1 / 2.54 },
+    rainfall: { symbol: 'in', frenchSymbol: 'po', factor: 1 / 25.4 },
     elevation: { symbol: 'ft', frenchSymbol: 'pi', factor: 1 / METERS_PER_FOOT },
     distance: { symbol: 'mi', factor: 1 / METERS_PER_MILE },
   },
@@ -72,6 +74,8 @@ export function createUnitFormatters(language, unitSystem) {
     formatTemperature: (celsius) => formatQuantity('temperature', celsius),
     formatSpeed: (kilometersPerHour) => formatQuantity('speed', kilometersPerHour),
     formatDepth: (centimeters) => formatQuantity('depth', centimeters),
+    formatRainfall: (millimeters) =>
+      formatQuantity('rainfall', millimeters, unitSystem === 'imperial' ? 1 : 0),
     formatElevation: (meters) => formatQuantity('elevation', meters),
     formatDistance: (meters) => formatQuantity('distance', meters, 1),
   };

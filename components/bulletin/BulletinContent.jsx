@@ -7,6 +7,7 @@ import Card from '../ui/Card';
 import SectionTitle from '../ui/SectionTitle';
 import BulletinNotices from './BulletinNotices';
 import BulletinSummaries from './BulletinSummaries';
+import Headline from './Headline';
 import ProblemCard from './ProblemCard';
 import RatingsCard from './RatingsCard';
 import TravelAdvice from './TravelAdvice';
@@ -22,7 +23,7 @@ export default function BulletinContent({ bulletin }) {
   return (
     <>
       <BulletinNotices bulletin={bulletin} />
-      {Boolean(headline) && <AppText variant="title">{headline}</AppText>}
+      {Boolean(headline) && <Headline text={headline} />}
       <RatingsCard key={bulletin.id} bulletin={bulletin} />
       <SectionTitle
         variant="title"

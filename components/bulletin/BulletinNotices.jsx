@@ -14,9 +14,10 @@ export default function BulletinNotices({ bulletin, showsExpiry = true }) {
   const { localizeField } = useFormat();
   const { nowMs, formatDayTime } = useRelativeTime();
   const specialWarning = localizeField(bulletin, 'special_warning');
+  const isExpired = hasExpired(bulletin, nowMs);
   return (
     <>
-      {showsExpiry && hasExpired(bulletin, nowMs) && (
+      {showsExpiry && isExpired && (
         <Notice
           variant="warning"
           icon={faTriangleExclamation}
@@ -25,7 +26,10 @@ export default function BulletinNotices({ bulletin, showsExpiry = true }) {
         />
       )}
       {Boolean(specialWarning) && (
-        <HazardNotice title={t('bulletin.specialWarning')} message={specialWarning} />
+        <HazardNotice
+          title={t(isExpired ? 'bulletin.expiredSpecialWarning' : 'bulletin.specialWarning')}
+          message={specialWarning}
+        />
       )}
       {bulletin.amended_at !== null && (
         <Notice
