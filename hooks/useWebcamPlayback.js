@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { findNearestRecord } from '../domain/history';
+import useIsScreenVisible from './useIsScreenVisible';
 
 const PLAYBACK_DURATION_MS = 8000;
 const MAX_FRAME_DURATION_MS = 400;
@@ -15,7 +15,7 @@ export default function useWebcamPlayback(frames) {
   const [selectedTimeMs, setSelectedTimeMs] = useState(null);
   const [isPlaybackRequested, setIsPlaybackRequested] = useState(false);
   const [lastDisplayedFrame, setLastDisplayedFrame] = useState(null);
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
 
   const latestFrame = frames.at(-1);
   const frame = selectedTimeMs === null ? latestFrame : findNearestRecord(frames, selectedTimeMs);
@@ -26,7 +26,7 @@ export default function useWebcamPlayback(frames) {
   const getSelection = (target) => (target === latestFrame ? null : target.timeMs);
   const nextSelection = getSelection(nextFrame ?? latestFrame);
   const frameDurationMs = Math.min(MAX_FRAME_DURATION_MS, PLAYBACK_DURATION_MS / frames.length);
-  const canAdvance = isPlaying && isDisplayed && isFocused;
+  const canAdvance = isPlaying && isDisplayed && isScreenVisible;
 
   useEffect(() => {
     if (!canAdvance) return undefined;

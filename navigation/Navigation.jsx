@@ -29,6 +29,8 @@ import TabNavigator from './TabNavigator';
 import { navigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26, a swipe anywhere goes back by default, which would interrupt a slider or a chart.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function Navigation() {
   const isMotionReduced = useReducedMotion();
@@ -45,9 +47,17 @@ export default function Navigation() {
         <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="Webcams" component={WebcamsScreen} />
-        <Stack.Screen name="WebcamDetail" component={WebcamDetailScreen} />
+        <Stack.Screen
+          name="WebcamDetail"
+          component={WebcamDetailScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Stations" component={StationsScreen} />
-        <Stack.Screen name="StationDetail" component={StationDetailScreen} />
+        <Stack.Screen
+          name="StationDetail"
+          component={StationDetailScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Closures" component={ClosuresScreen} />
         <Stack.Screen
           name="RouteDetail"

@@ -3,6 +3,7 @@ import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 
+import useFormat from '../../hooks/useFormat';
 import useOpenUrl from '../../hooks/useOpenUrl';
 import useRelativeTime from '../../hooks/useRelativeTime';
 import useSectorNameAt from '../../hooks/useSectorNameAt';
@@ -15,16 +16,11 @@ import ListRow from '../ui/ListRow';
 import ReportPhotos from './ReportPhotos';
 import ReportTypeChip from './ReportTypeChip';
 
-function formatCoordinates(t, [longitude, latitude]) {
-  const formatAngle = (degrees, aspect) =>
-    `${Math.abs(degrees).toFixed(4)}°\u00A0${t(`terms.aspect.${aspect}`)}`;
-  return `${formatAngle(latitude, latitude < 0 ? 'S' : 'N')}, ${formatAngle(longitude, longitude < 0 ? 'W' : 'E')}`;
-}
-
 /** @param {{ report: import('../../services/api/schema').SchemaNetworkReport }} props */
 export default function ReportContent({ report }) {
   const { t } = useTranslation();
   const { formatAbsoluteDate, formatDayTime } = useRelativeTime();
+  const { formatCoordinates } = useFormat();
   const openUrl = useOpenUrl();
   const sectorName = useSectorNameAt(report.point);
   return (
@@ -44,7 +40,7 @@ export default function ReportContent({ report }) {
         <ListRow
           icon={faLocationDot}
           title={sectorName ?? t('reports.location')}
-          subtitle={formatCoordinates(t, report.point)}
+          subtitle={formatCoordinates(report.point)}
         />
       </ListCard>
       <Button
