@@ -38,8 +38,8 @@ async function createBrowserServices(switches, clock) {
     files: addSimulatedFreeSpace(switches, await createBrowserFiles()),
     links: {
       ...deviceLinks,
-      openSettings: async () =>
-        switches.setValues({ locationPermission: 'granted', hasLocationServices: true }),
+      openSettings: async () => switches.setValues({ locationPermission: 'granted' }),
+      openLocationSettings: async () => switches.setValues({ hasLocationServices: true }),
     },
     location: createLocationStandIn(switches, clock),
     MapHost: IframeMapHost,

@@ -16,6 +16,16 @@ export function computeDistanceToLine(point, coordinates) {
   return ruler.distance(point, ruler.pointOnLine(coordinates, point).point);
 }
 
+/** Returns the metres from `point` to `bounds`, which is 0 inside them. */
+export function computeDistanceToBounds(point, bounds) {
+  return isPointInBounds(point, bounds) ? 0 : computeDistanceToLine(point, getBoundsRing(bounds));
+}
+
+export function getLineMidpoint(coordinates) {
+  const ruler = createRuler(coordinates[0]);
+  return ruler.along(coordinates, ruler.lineDistance(coordinates) / 2);
+}
+
 /** Returns a closed ring that approximates the circle of `radiusMeters` around `center`. */
 export function createCircleRing(center, radiusMeters, segmentCount = 48) {
   const ruler = createRuler(center);

@@ -8,6 +8,7 @@
  */
 export function createMessageChannel(postText, requestHandlers) {
   const subscriptions = new Set();
+  const lastPayloads = new Map();
   const pendingRequests = new Map();
   let lastRequestId = 0;
 
@@ -29,6 +30,7 @@ export function createMessageChannel(postText, requestHandlers) {
   }
 
   function callListeners({ type, payload }) {
+    lastPayloads.set(type, payload);
     for (const subscription of [...subscriptions]) {
       if (subscription.type === type) subscription.listener(payload);
     }
@@ -51,6 +53,9 @@ export function createMessageChannel(postText, requestHandlers) {
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },
+
+    /** Returns the payload of the last notification of `type` that arrived, or null. */
+    getLastPayload: (type) => lastPayloads.get(type) ?? null,
 
     receiveText(text) {
       const message = JSON.parse(text);

@@ -9,6 +9,9 @@ const MAX_FIT_ZOOM = 15;
 const PITCH_3D_DEGREES = 60;
 const MAX_PITCH_DEGREES = 72;
 const MOVE_DURATION_MS = 600;
+const MIN_FOLLOW_ZOOM = 14;
+// A camera that moved with every fix would draw frames, and drain the battery, all day.
+const FOLLOW_TOLERANCE_PIXELS = 24;
 
 const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
 
@@ -28,10 +31,7 @@ export function getCameraOptions({ bounds, archives }, camera) {
   const minTileZoom = Math.max(...Object.values(archives).map((archive) => archive.min_zoom));
   // `maxBounds` would keep a portrait screen from showing the whole of a wide range.
   const constrainCamera = (center, zoom) => ({
-    center: new LngLat(
-      clampValue(center.lng, west, east),
-      clampValue(center.lat, south, north),
-    ),
+    center: new LngLat(clampValue(center.lng, west, east), clampValue(center.lat, south, north)),
     zoom: clampValue(zoom, Math.max(Math.min(...getSpanningZooms(bounds)), minTileZoom), MAX_ZOOM),
   });
   return {
@@ -50,12 +50,11 @@ function getMetersPerPixel(map) {
   return 1 / (unitsPerMeter * WORLD_SIZE_PIXELS * 2 ** map.getZoom());
 }
 
-function moveCamera(map, { bounds, padding, minZoom, ...camera }) {
+function moveCamera(map, { bounds, padding, ...camera }) {
   if (bounds) {
     map.fitBounds(bounds, { padding, maxZoom: MAX_FIT_ZOOM, duration: MOVE_DURATION_MS });
   } else {
-    const zoom = Math.max(map.getZoom(), minZoom ?? 0);
-    map.easeTo({ zoom, ...camera, duration: MOVE_DURATION_MS });
+    map.easeTo({ ...camera, duration: MOVE_DURATION_MS });
   }
 }
 
@@ -68,31 +67,48 @@ function set3d(map, is3d) {
   if (pitch !== map.getPitch()) moveCamera(map, { pitch });
 }
 
-export function connectCamera(map, channel) {
-  // Rounding keeps a pan, which changes neither value, from sending a message per frame.
-  const sendScale = skipRepeatedValues((scale) => channel.sendNotification('scaleChanged', scale));
-  const sendView = skipRepeatedValues((view) => channel.sendNotification('viewChanged', view));
+/** Returns the listener of `followPoint`, whose payload is null outside follow mode. */
+function createFollower(map) {
+  let wasFollowing = false;
+  return (center) => {
+    if (center && !wasFollowing) {
+      moveCamera(map, { center, zoom: Math.max(map.getZoom(), MIN_FOLLOW_ZOOM) });
+    } else if (center && !map.isMoving()) {
+      const offsetPixels = map.project(center).dist(map.project(map.getCenter()));
+      if (offsetPixels > FOLLOW_TOLERANCE_PIXELS) moveCamera(map, { center });
+    }
+    wasFollowing = center !== null;
+  };
+}
 
-  function reportCamera() {
+function reportCamera(map, channel) {
+  const [sendScale, sendBearing, sendCamera] = [
+    'scaleChanged',
+    'bearingChanged',
+    'cameraChanged',
+  ].map((type) => skipRepeatedValues((payload) => channel.sendNotification(type, payload)));
+
+  function sendChanges() {
     const bearing = map.getBearing();
-    sendScale({
-      bearing: Math.round(bearing),
-      metersPerPixel: Number(getMetersPerPixel(map).toPrecision(3)),
-    });
+    // Rounding keeps a pan, which changes neither value, from sending a message per frame.
+    sendScale(Number(getMetersPerPixel(map).toPrecision(3)));
+    sendBearing(Math.round(bearing));
     if (map.isMoving()) return;
     const center = map.getCenter().toArray();
-    sendView({
-      camera: { center, zoom: map.getZoom(), bearing, pitch: map.getPitch() },
-      bounds: map.getBounds().toArray().flat(),
-    });
+    sendCamera({ center, zoom: map.getZoom(), bearing, pitch: map.getPitch() });
   }
 
-  map.on('render', reportCamera);
-  map.on('moveend', reportCamera);
-  channel.subscribe('moveCamera', (target) => moveCamera(map, target));
-  channel.subscribe('set3d', (is3d) => set3d(map, is3d));
-  channel.subscribe('followPoint', (center) => {
-    // A fix must not interrupt a pinch or another movement.
-    if (!map.isMoving()) moveCamera(map, { center });
+  map.on('render', sendChanges);
+  map.on('moveend', sendChanges);
+}
+
+export function connectCamera(map, channel) {
+  reportCamera(map, channel);
+  channel.subscribe('moveCamera', (target) => {
+    channel.sendNotification('followInterrupted');
+    moveCamera(map, target);
   });
+  channel.subscribe('resetNorth', () => moveCamera(map, { bearing: 0 }));
+  channel.subscribe('set3d', (is3d) => set3d(map, is3d));
+  channel.subscribe('followPoint', createFollower(map));
 }

@@ -60,6 +60,6 @@ export function reportGestures(map, channel) {
   });
   map.on('dragstart', ({ originalEvent }) => {
     const isPinch = originalEvent?.touches?.length > 1;
-    if (!isPinch) channel.sendNotification('panStarted');
+    if (!isPinch) channel.sendNotification('followInterrupted');
   });
 }

@@ -1,6 +1,11 @@
 // The map page's entry point. README.md lists the messages.
 
-import { getGlobalDispatcher, GPUInitializationError, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import {
+  getGlobalDispatcher,
+  GPUInitializationError,
+  MapLibreMap,
+  setWorkerUrl,
+} from 'maplibre-gl';
 
 import { createFeatureCollection } from '../domain/geoJson';
 import { createMessageChannel } from '../domain/messageChannel';
@@ -8,6 +13,7 @@ import { connectCamera, getCameraOptions } from './camera';
 import { reportGestures } from './gestures';
 import { buildStyle } from './style/buildStyle';
 import { provideStyleImages } from './style/images';
+import { showCoverage } from './tiles/coverage';
 import { sampleTerrain } from './tiles/terrainSampler';
 import { getTileUrlTemplate, serveTiles } from './tiles/tileProtocol';
 import { createTileReader } from './tiles/tileReader';
@@ -20,29 +26,30 @@ export let map;
 let sampleTerrainAt;
 
 /** Resolves to `{ isSupported }` once the map accepts the other messages. */
-async function createMap({ rangeMap, camera, display }) {
+async function createMap({ source, camera, display }) {
   try {
     map = new MapLibreMap({
       container: 'map',
-      style: buildStyle(rangeMap, getTileUrlTemplate),
+      style: buildStyle(source, getTileUrlTemplate),
       globalState: display,
       attributionControl: false,
       clickTolerance: CLICK_TOLERANCE_PIXELS,
       renderWorldCopies: false,
-      ...getCameraOptions(rangeMap, camera),
+      ...getCameraOptions(source, camera),
     });
   } catch (error) {
     if (error instanceof GPUInitializationError) return { isSupported: false };
     throw error;
   }
 
-  const readTile = createTileReader(channel, rangeMap.archives);
-  sampleTerrainAt = (point) => sampleTerrain(readTile, rangeMap.archives, point);
+  const readTile = createTileReader(channel, source.archives);
+  sampleTerrainAt = (point) => sampleTerrain(readTile, source, point);
   provideStyleImages(map);
-  serveTiles(map, channel, readTile);
+  const getTileProblem = serveTiles(map, channel, readTile);
   map.on('webglcontextlost', () => channel.sendNotification('contextLost'));
   await map.once('style.load');
 
+  showCoverage(map, channel, getTileProblem);
   connectCamera(map, channel);
   reportGestures(map, channel);
   channel.subscribe('setFeatures', ({ sourceId, features }) =>
@@ -56,6 +63,9 @@ async function createMap({ rangeMap, camera, display }) {
 
 // iOS can terminate the workers without an event and leave the page running.
 async function checkHealth({ timeoutMs }) {
+  if (map.getCanvas().getContext('webgl2').isContextLost()) {
+    throw new Error('The WebGL context is lost.');
+  }
   if (!(await getGlobalDispatcher().ping(timeoutMs))) {
     throw new Error(`No worker answered within ${timeoutMs} ms.`);
   }

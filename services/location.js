@@ -11,7 +11,13 @@ function convertToFix({ coords, timestamp }) {
   };
 }
 
-const FIX_OPTIONS = { accuracy: Location.Accuracy.High };
+const FIX_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  // Android's default reports a fix only every 50 m, so a skier at rest would appear stale.
+  distanceInterval: 0,
+  // Android's dialog asks for network positioning, and a refusal would reject the GPS watch too.
+  mayShowUserSettingsDialog: false,
+};
 
 export const deviceLocation = {
   /** Resolves to 'granted', 'denied' or 'undetermined' without prompting. */

@@ -8,7 +8,7 @@ export const DEFAULT_DISPLAY = {
   elevationFactor: 1,
   elevationSymbol: 'm',
   overlay: 'ates',
-  routeKinds: ['ascent', 'descent'],
+  hiddenLayers: [],
   selectedRouteId: '',
 };
 
@@ -25,6 +25,12 @@ export function matchProperty(propertyName, valuesByKey, defaultValue) {
 }
 
 export const hasKind = (...kinds) => ['in', ['get', 'kind'], ['literal', kinds]];
+
+/** Tests that the layer which a feature's property names is not switched off. */
+export const isLayerShown = (propertyName) => [
+  '!',
+  ['in', ['get', propertyName], getDisplayValue('hiddenLayers')],
+];
 
 export const isOverlay = (overlay) => ['==', getDisplayValue('overlay'), overlay];
 

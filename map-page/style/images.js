@@ -1,14 +1,11 @@
 // The style's icons and patterns, drawn on a canvas in place of a sprite sheet.
 
-import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
-import { faBinoculars } from '@fortawesome/free-solid-svg-icons/faBinoculars';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faHouseChimney } from '@fortawesome/free-solid-svg-icons/faHouseChimney';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
-import { faTemperatureHalf } from '@fortawesome/free-solid-svg-icons/faTemperatureHalf';
-import { faVideo } from '@fortawesome/free-solid-svg-icons/faVideo';
 
+import { PIN_ICONS } from '../../assets/pinIcons';
 import { COLORS, MAP_COLORS, ROUTE_COLORS, TILE_COLORS } from '../../assets/styles/tokens';
 
 const PIXEL_RATIO = 3;
@@ -76,10 +73,10 @@ const IMAGES = {
   'arrow-ascent': createArrowImage(ROUTE_COLORS.ascent.line),
   'arrow-descent': createArrowImage(ROUTE_COLORS.descent.line),
   'arrow-dark': createArrowImage(COLORS.text),
-  'pin-report': createPinImage(faBinoculars, TILE_COLORS.reports),
-  'pin-webcam': createPinImage(faVideo, TILE_COLORS.webcams),
-  'pin-station': createPinImage(faTemperatureHalf, TILE_COLORS.stations),
-  'pin-closure': createPinImage(faBan, COLORS.surfaceDark),
+  'pin-report': createPinImage(PIN_ICONS.report, TILE_COLORS.reports),
+  'pin-webcam': createPinImage(PIN_ICONS.webcam, TILE_COLORS.webcams),
+  'pin-station': createPinImage(PIN_ICONS.station, TILE_COLORS.stations),
+  'pin-closure': createPinImage(PIN_ICONS.closure, COLORS.surfaceDark),
   'inspected-point': createMarkerImage({ radius: 13, color: COLORS.surfaceDark, icon: faPlus }),
   position: createMarkerImage({ radius: 11, color: MAP_COLORS.position, ringWidth: 3.5 }),
   'stale-position': createMarkerImage({ radius: 12, color: COLORS.iconMuted, icon: faClock }),

@@ -1,5 +1,5 @@
 import { COLORS, MAP_COLORS } from '../../assets/styles/tokens';
-import { interpolateByZoom, matchProperty } from './expressions';
+import { interpolateByZoom, isLayerShown, matchProperty } from './expressions';
 import { NAME_FONT } from './fonts';
 
 const IS_POINT = ['==', ['geometry-type'], 'Point'];
@@ -30,6 +30,7 @@ export const MARKER_LAYERS = [
     id: 'pin',
     type: 'symbol',
     source: 'pins',
+    filter: isLayerShown('type'),
     layout: {
       'icon-image': ['concat', 'pin-', ['get', 'type']],
       'icon-size': interpolateByZoom([9, 0.55], [13, 1]),

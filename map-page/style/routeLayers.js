@@ -4,6 +4,7 @@ import {
   getDisplayValue,
   hasKind,
   interpolateByZoom,
+  isLayerShown,
   isOverlay,
 } from './expressions';
 import { NAME_FONT } from './fonts';
@@ -15,7 +16,7 @@ const LINE_WIDTHS_BY_ZOOM = [
   [17, 4],
 ];
 const IS_SELECTED = ['==', ['get', 'id'], getDisplayValue('selectedRouteId')];
-const IS_KIND_SHOWN = ['in', ['get', 'kind'], getDisplayValue('routeKinds')];
+const IS_KIND_SHOWN = isLayerShown('kind');
 
 /** The slope classes use the routes' own hues, so routes turn dark over them. */
 function getRouteColor(role) {

@@ -1,4 +1,9 @@
+import { MAP_COLORS, SLOPE_CLASSES } from '../../assets/styles/tokens';
+import { isPointInBounds } from '../../domain/geometry';
 import { locatePoint } from './tileGrid';
+
+const NO_SAMPLE = { elevationMeters: null, slopeMinDegrees: null };
+const SLOPE_PALETTE = [...SLOPE_CLASSES, { minDegrees: null, color: MAP_COLORS.slopeNoData }];
 
 function createPixelReader(bitmap) {
   const canvas = document.createElement('canvas');
@@ -25,13 +30,22 @@ function readElevation(getPixel, x, y) {
   return interpolateLinearly(readRow(row), readRow(row + 1), y - 0.5 - row);
 }
 
-const readColor = (getPixel, x, y) => [...getPixel(Math.floor(x), Math.floor(y))];
+/** Returns the lower limit of the pixel's class: 0 under the first class, and null without data. */
+function readSlopeClass(getPixel, x, y) {
+  const pixel = getPixel(Math.floor(x), Math.floor(y));
+  if (pixel[3] < 128) return 0;
+  // A WebView's fingerprinting protection can add noise to the pixels of a canvas.
+  const differences = SLOPE_PALETTE.map(({ color }) =>
+    Math.hypot(...color.match(/\w\w/g).map((hex, index) => parseInt(hex, 16) - pixel[index])),
+  );
+  return SLOPE_PALETTE[differences.indexOf(Math.min(...differences))].minDegrees;
+}
 
 /**
- * Resolves to the elevation and the slope tile's RGBA pixel at `point`, from the most detailed
- * tiles whatever the zoom. A value is null if its tile is missing.
+ * Resolves to `{ elevationMeters, slopeMinDegrees }` at `point`, from the most detailed tiles
+ * whatever the zoom. A value is null where it is unknown.
  */
-export async function sampleTerrain(readTile, archives, point) {
+export async function sampleTerrain(readTile, { bounds, archives }, point) {
   async function sampleArchive(archiveName, readValue) {
     const { tile, offsetX, offsetY } = locatePoint(point, archives[archiveName].max_zoom);
     const bitmap = await readTile(archiveName, tile);
@@ -39,9 +53,11 @@ export async function sampleTerrain(readTile, archives, point) {
     return readValue(createPixelReader(bitmap), offsetX * bitmap.width, offsetY * bitmap.height);
   }
 
-  const [elevationMeters, slopePixel] = await Promise.all([
+  if (!isPointInBounds(point, bounds)) return NO_SAMPLE;
+  const [elevationMeters, slopeMinDegrees] = await Promise.all([
     sampleArchive('elevation', readElevation),
-    sampleArchive('slope', readColor),
+    sampleArchive('slope', readSlopeClass),
   ]);
-  return { elevationMeters, slopePixel };
+  // Elevation tiles fill the model's voids by interpolation, and only slope tiles mark them.
+  return slopeMinDegrees === null ? NO_SAMPLE : { elevationMeters, slopeMinDegrees };
 }

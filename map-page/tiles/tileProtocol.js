@@ -1,13 +1,7 @@
-// Serves tiles to MapLibre, and covers those that cannot be read with the blank grid.
-
 import { addProtocol, config } from 'maplibre-gl';
 
-import { createFeatureCollection, createPolygonFeature } from '../../domain/geoJson';
-import { getBoundsRing } from '../../domain/geometry';
-import { skipRepeatedValues } from '../skipRepeatedValues';
-import { getTileBounds } from './tileGrid';
-
 const PROTOCOL = 'archive';
+const SLOW_TILE_DELAY_MS = 2000;
 const ARCHIVE_NAMES_BY_SOURCE_ID = {
   vector: 'vector',
   elevation: 'elevation',
@@ -31,37 +25,37 @@ function parseTileUrl(url) {
   return { archiveName, tile: { z, x, y } };
 }
 
-function listVisibleTiles(map, sourceId) {
-  const { tileSize, minzoom, maxzoom, roundZoom } = map.getSource(sourceId);
-  return map
-    .coveringTiles({ tileSize, minzoom, maxzoom, roundZoom })
-    .map(({ canonical: { z, x, y } }) => ({ z, x, y }));
-}
-
+/**
+ * Serves the tiles of `readTile` to MapLibre. Returns `getTileProblem(archiveName, tile)`, which
+ * gives 'missing' after a failed read, 'loading' during a slow one, and otherwise undefined.
+ */
 export function serveTiles(map, channel, readTile) {
-  const missingTileUrls = new Set();
+  const problemsByUrl = new Map();
 
-  const showGrid = skipRepeatedValues((tiles) => {
-    const rings = tiles.map((tile) => getBoundsRing(getTileBounds(tile)));
-    const features = rings.map((ring) => createPolygonFeature([ring]));
-    map.getSource('missingTiles').setData(createFeatureCollection(features));
-    channel.sendNotification('coverageChanged', { hasMissingTiles: tiles.length > 0 });
-  });
-
-  function listMissingTilesInView(archiveName) {
-    return listVisibleTiles(map, archiveName).filter((tile) =>
-      missingTileUrls.has(formatTileUrl(archiveName, tile)),
-    );
+  function setProblem(url, problem) {
+    problemsByUrl.set(url, problem);
+    map.triggerRepaint();
   }
 
-  function updateGrid() {
-    const isSlopeShown = map.getGlobalState().overlay === 'slope';
-    const archiveNames = ['vector', 'elevation', ...(isSlopeShown ? ['slope'] : [])];
-    showGrid(missingTileUrls.size === 0 ? [] : archiveNames.flatMap(listMissingTilesInView));
+  async function loadTile({ url }) {
+    const { archiveName, tile } = parseTileUrl(url);
+    // A tile stays missing during a retry.
+    const timeoutId = setTimeout(
+      () => setProblem(url, problemsByUrl.get(url) ?? 'loading'),
+      SLOW_TILE_DELAY_MS,
+    );
+    const data = await readTile(archiveName, tile);
+    clearTimeout(timeoutId);
+    if (!data) {
+      setProblem(url, 'missing');
+      throw Object.assign(new Error(`No "${archiveName}" archive has the tile.`), { status: 404 });
+    }
+    problemsByUrl.delete(url);
+    return { data };
   }
 
   function retryMissingTiles() {
-    const requests = [...missingTileUrls].map(parseTileUrl);
+    const requests = [...problemsByUrl.keys()].map(parseTileUrl);
     for (const [sourceId, archiveName] of Object.entries(ARCHIVE_NAMES_BY_SOURCE_ID)) {
       const sourceRequests = requests.filter((request) => request.archiveName === archiveName);
       map.refreshTiles(
@@ -71,16 +65,7 @@ export function serveTiles(map, channel, readTile) {
     }
   }
 
-  addProtocol(PROTOCOL, async ({ url }) => {
-    const { archiveName, tile } = parseTileUrl(url);
-    const data = await readTile(archiveName, tile);
-    if (!data) {
-      missingTileUrls.add(url);
-      throw Object.assign(new Error(`No archive supplies ${url}.`), { status: 404 });
-    }
-    missingTileUrls.delete(url);
-    return { data };
-  });
-  map.once('style.load', () => map.on('render', updateGrid));
+  addProtocol(PROTOCOL, loadTile);
   channel.subscribe('retryMissingTiles', retryMissingTiles);
+  return (archiveName, tile) => problemsByUrl.get(formatTileUrl(archiveName, tile));
 }

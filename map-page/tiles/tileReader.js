@@ -21,13 +21,7 @@ export function createTileReader(channel, rangeArchives) {
   const getOrLoadRange = createPromiseCache(MAX_CACHED_RANGE_COUNT);
   // The library's default cache keeps a failed read of an archive's header.
   const directoryCache = new ResolvedValueCache(MAX_CACHED_DIRECTORY_COUNT);
-  let storedSectors;
-  const firstSectorList = new Promise((resolve) => {
-    channel.subscribe('setStoredSectors', (sectors) => {
-      storedSectors = sectors;
-      resolve();
-    });
-  });
+  const firstSectorList = new Promise((resolve) => channel.subscribe('setStoredSectors', resolve));
 
   function openArchive(key) {
     async function getBytes(offset, length) {
@@ -54,7 +48,9 @@ export function createTileReader(channel, rangeArchives) {
   return async function readTile(archiveName, tile) {
     await firstSectorList;
     const tileBounds = getTileBounds(tile);
-    const sectors = storedSectors.filter(({ bbox }) => doBoundsOverlap(bbox, tileBounds));
+    const sectors = channel
+      .getLastPayload('setStoredSectors')
+      .filter(({ bbox }) => doBoundsOverlap(bbox, tileBounds));
     for (const archives of [...sectors.map((sector) => sector.archives), rangeArchives]) {
       const content = await readArchiveTile(archiveName, archives[archiveName], tile);
       if (content) return content;

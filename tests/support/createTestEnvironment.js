@@ -83,7 +83,11 @@ export function createTestEnvironment({
     }),
     files: addSimulatedFreeSpace(switches, createMemoryFiles()),
     keyValueStore: createMemoryKeyValueStore(storedValues),
-    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    links: {
+      openUrl: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      openLocationSettings: jest.fn(async () => {}),
+    },
     location: createLocationStandIn(switches, clock),
     MapHost: mapPage.MapHost,
     network: createNetworkStandIn(switches, { subscribe: subscribeWithoutEvents }),
