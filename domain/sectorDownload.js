@@ -59,9 +59,11 @@ function describeTransfer({ request, savedSector, storedSizes, partialSizes }, i
 
 /** @returns {SectorDownload} */
 export function describeSectorDownload(inputs) {
-  const { sector, savedSector, request, isActive, storedSizes } = inputs;
+  const { sector, savedSector, request, isActive, isTextMissing, storedSizes } = inputs;
   const isUsable =
-    Boolean(savedSector) && listMissingFiles(savedSector.manifest, storedSizes).length === 0;
+    Boolean(savedSector) &&
+    !isTextMissing &&
+    listMissingFiles(savedSector.manifest, storedSizes).length === 0;
   const isDamaged = savedSector ? !isUsable : Boolean(request?.isRecordLost);
   return {
     status: getStatus({ request, isActive, isUsable, isDamaged }),

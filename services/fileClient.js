@@ -61,7 +61,8 @@ export function createFileClient({ baseUrl, fetch }) {
     if (signal?.aborted) abortRequest();
     try {
       const request = fetch(url, {
-        headers: { Range: `bytes=${range.start}-${range.end - 1}` },
+        // On Android, expo/fetch otherwise requests compression, to which the offsets would apply.
+        headers: { Range: `bytes=${range.start}-${range.end - 1}`, 'Accept-Encoding': 'identity' },
         credentials: 'omit',
         signal: controller.signal,
       });

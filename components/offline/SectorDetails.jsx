@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import useFormat from '../../hooks/useFormat';
 import { selectIsOnline } from '../../store/device';
@@ -14,13 +14,26 @@ import { CARD_STATES } from './cardStates';
 
 const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
-/** The lines under a sector's name: the only part of its card that a progress event renders. */
+const getPercent = (progress) => Math.floor(progress * 100);
+
+function hasSamePercentAndState(firstDownload, secondDownload) {
+  const roundDownload = ({ receivedBytes, progress, ...fields }) => ({
+    ...fields,
+    percent: getPercent(progress),
+  });
+  return shallowEqual(roundDownload(firstDownload), roundDownload(secondDownload));
+}
+
+/** The lines under a sector's name: the only part of its card that progress renders, once a percent. */
 export default function SectorDetails({ sector, stateName }) {
   const { t } = useTranslation();
   const { formatBytes, formatDate } = useFormat();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const download = useSelector((state) => selectSectorDownload(state, sector.id));
+  const download = useSelector(
+    (state) => selectSectorDownload(state, sector.id),
+    hasSamePercentAndState,
+  );
   const { status } = CARD_STATES[stateName];
   const hasUpdate = stateName === 'updateAvailable';
   const needsUpdateCheck = hasUpdate && download.updateBytes === null && isOnline;
@@ -34,7 +47,7 @@ export default function SectorDetails({ sector, stateName }) {
       return t('offline.progress', {
         received: formatBytes(download.receivedBytes),
         total: formatBytes(download.totalBytes),
-        percent: Math.floor(download.progress * 100),
+        percent: getPercent(download.progress),
       });
     }
     return joinParts([

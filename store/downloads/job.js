@@ -4,12 +4,16 @@ import { DownloadError } from '../../domain/downloadError';
 import { selectResource } from '../resources/selectors';
 import { refreshResources } from '../resources/thunks';
 import { fetchManifest } from './manifests';
-import { selectSavedSector, selectSectorDownload } from './selectors';
+import {
+  selectIsTextMissing,
+  selectSavedSector,
+  selectSectorDownload,
+  TEXT_RESOURCE_NAMES,
+} from './selectors';
 import { failRequest, setActiveSector, setRequestManifest } from './slice';
 import { commitSector, persistSector } from './storage';
 import { transferMissingFiles } from './transfer';
 
-const TEXT_RESOURCE_NAMES = ['range', 'sectors', 'routes', 'ates', 'guide', 'closures', 'bulletin'];
 const RETRY_DELAYS_MS = [1000, 4000];
 
 const getJobKey = (sectorId) => `downloads/job/${sectorId}`;
@@ -40,7 +44,8 @@ function runAttempt(sectorId, signal) {
     await dispatch(persistSector(sectorId));
     await dispatch(transferMissingFiles(manifest, signal));
     if (signal.aborted) return;
-    if (manifest.version !== selectSavedSector(getState(), sectorId)?.manifest.version) {
+    const savedVersion = selectSavedSector(getState(), sectorId)?.manifest.version;
+    if (manifest.version !== savedVersion || selectIsTextMissing(getState())) {
       await waitUnlessAborted(dispatch(syncText()), signal);
     }
     await dispatch(commitSector(sectorId, signal));

@@ -3,7 +3,18 @@ import { shallowEqual } from 'react-redux';
 
 import { computeMissingBytes, hasAllArchives, sumBytes } from '../../domain/downloads';
 import { describeSectorDownload } from '../../domain/sectorDownload';
-import { selectResourceData } from '../resources/selectors';
+import { selectResource, selectResourceData } from '../resources/selectors';
+
+/** The API resources that a sector needs offline. Their only copy is the API cache. */
+export const TEXT_RESOURCE_NAMES = [
+  'range',
+  'sectors',
+  'routes',
+  'ates',
+  'guide',
+  'closures',
+  'bulletin',
+];
 
 const NO_SECTORS = [];
 
@@ -32,6 +43,13 @@ export function selectListedSector(state, sectorId) {
 
 export function selectIsFileStored(state, key) {
   return selectStoredSizes(state)[key] !== undefined;
+}
+
+export function selectIsTextMissing(state) {
+  return TEXT_RESOURCE_NAMES.some((name) => {
+    const { isRestored, entry } = selectResource(state, name);
+    return isRestored && entry === null;
+  });
 }
 
 /** Returns the most recent manifest of the sector that the phone holds, or null. */
@@ -69,17 +87,19 @@ export const selectSectorDownload = createSelector(
     selectRequest,
     selectUpdateCheck,
     (state, sectorId) => selectActiveSectorId(state) === sectorId,
+    selectIsTextMissing,
     selectStoredSizes,
     // Only a sector in transfer is recomputed for each chunk.
     (state, sectorId) => selectRequest(state, sectorId)?.manifest && selectPartialSizes(state),
   ],
-  (sector, savedSector, request, updateCheck, isActive, storedSizes, partialSizes) =>
+  (sector, savedSector, request, updateCheck, isActive, isTextMissing, storedSizes, partialSizes) =>
     describeSectorDownload({
       sector,
       savedSector,
       request,
       updateCheck,
       isActive,
+      isTextMissing,
       storedSizes,
       partialSizes,
     }),

@@ -12,6 +12,7 @@ import { readRecords, writeRecord } from './records';
 import {
   selectAreDownloadsRestored,
   selectIsFileStored,
+  selectListedSector,
   selectRequest,
   selectRequests,
   selectSavedSector,
@@ -82,8 +83,13 @@ export function commitSector(sectorId, signal) {
   return (dispatch, getState, services) =>
     getStorageLock(services)(async () => {
       if (signal.aborted) return;
-      const { name, manifest } = selectRequest(getState(), sectorId);
-      const savedSector = { name, manifest, downloadedAt: services.clock.getTime() };
+      const request = selectRequest(getState(), sectorId);
+      const { name } = selectListedSector(getState(), sectorId) ?? request;
+      const savedSector = {
+        name,
+        manifest: request.manifest,
+        downloadedAt: services.clock.getTime(),
+      };
       if (!(await writeRecord(services, sectorId, { savedSector, request: null }))) {
         throw new DownloadError('storage', `Cannot write the record of sector "${sectorId}".`);
       }

@@ -2,7 +2,7 @@
 
 import { computeRequiredBytes, sumBytes } from '../../domain/downloads';
 import { selectIsOnline } from '../device';
-import { restoreResource } from '../resources/thunks';
+import { openResource, restoreResource } from '../resources/thunks';
 import { abortJob, runJob } from './job';
 import { getQueueLock } from './locks';
 import { fetchManifest } from './manifests';
@@ -15,6 +15,7 @@ import {
   selectSavedSector,
   selectSavedSectors,
   selectSectorDownload,
+  TEXT_RESOURCE_NAMES,
 } from './selectors';
 import { queueRequest, removeRequest, removeSavedSector, setUpdateCheck } from './slice';
 import { deleteFileIfCorrupt, persistSector, restoreDownloads } from './storage';
@@ -36,10 +37,19 @@ function queueRepairs() {
   };
 }
 
+/** Keeps the text of the saved sectors current, even if no screen that shows it is opened. */
+function openSavedText() {
+  return (dispatch, getState) => {
+    if (Object.keys(selectSavedSectors(getState())).length === 0) return;
+    TEXT_RESOURCE_NAMES.forEach((name) => dispatch(openResource(name)));
+  };
+}
+
 /** Runs at launch, on foreground, on reconnect and every minute while online. */
 export function resumeDownloads() {
   return async (dispatch, getState, services) => {
     await dispatch(restoreDownloads());
+    dispatch(openSavedText());
     dispatch(queueRepairs());
     // A call during a pass schedules one more, because the running job may be about to time out.
     const queueLock = getQueueLock(services);
