@@ -15,6 +15,7 @@ def create_dev_app() -> Flask:
         "REDIS_URL": REDIS_URL,
         "SECRET_KEY": "development-secret-key-for-loopback-only",
         "PUBLIC_URL": BASE_URL,
+        "AVALANCHE_CANADA_URL": f"{BASE_URL}/dev/external",
         "STORAGE_DIRECTORY": str(DATA_DIRECTORY / "files"),
     }
     return create_app(defaults | CONSOLE_ENVIRONMENT | dict(os.environ))

@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import make_url
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY")
+AVALANCHE_CANADA_URL = "https://api.avalanche.ca"
 DATABASE_TIMEOUT_S = 2
 DEFAULT_RESPONSE_CACHE_TTL_S = 5
 
@@ -38,6 +39,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "STORAGE_DIRECTORY": environment.get("STORAGE_DIRECTORY"),
         "S3_BUCKET": environment.get("S3_BUCKET"),
         "S3_ENDPOINT_URL": environment.get("S3_ENDPOINT_URL"),
+        "AVALANCHE_CANADA_URL": environment.get("AVALANCHE_CANADA_URL") or AVALANCHE_CANADA_URL,
         "RESPONSE_CACHE_TTL_S": float(
             environment.get("RESPONSE_CACHE_TTL_S", DEFAULT_RESPONSE_CACHE_TTL_S)
         ),

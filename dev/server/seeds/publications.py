@@ -81,14 +81,12 @@ def _renew_alpine_forecast(now: datetime) -> None:
     latest = find_latest_forecast()
     if latest and (latest.valid_until > now or latest.issued_at >= issued_at):
         return
-    publish_forecast(
-        AlpineForecast(
-            id=f"sample-{issued_at.date()}",
-            issued_at=issued_at,
-            valid_until=issued_at + ONE_DAY,
-            **SAMPLE["alpine_forecast"],
-        )
+    forecast = AlpineForecast(
+        id=f"sample-{issued_at.date()}",
+        valid_until=issued_at + ONE_DAY,
+        **SAMPLE["alpine_forecast"],
     )
+    publish_forecast(forecast, issued_at)
 
 
 def _renew_snow_report(today: date) -> None:

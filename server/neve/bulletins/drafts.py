@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
@@ -59,6 +58,12 @@ def list_open_drafts() -> Sequence[BulletinDraft]:
     ).all()
 
 
+def lock_draft(draft_id: int) -> BulletinDraft | None:
+    """Load a draft for saving, publishing or discarding; other changes wait for the commit."""
+    lock_bulletins()
+    return db.session.get(BulletinDraft, draft_id, populate_existing=True)
+
+
 def get_draft_values(draft: BulletinDraft) -> DraftValues:
     return DraftValues(draft.content, draft.scheduled_at, draft.valid_until, draft.next_update_at)
 
@@ -68,8 +73,12 @@ def start_next_draft(editor_name: str) -> BulletinDraft:
     lock_bulletins()
     zone = require_range().zone_info
     status = get_bulletin_status()
-    previous = None if status.state == "season_ended" else status.current
-    first_date = get_next_first_date(previous, zone)
+    previous = status.latest_of_season
+    first_date = get_usual_first_date(get_current_time().astimezone(zone))
+    if previous:
+        first_date = max(first_date, previous.first_date + ONE_DAY)
+    if status.scheduled:
+        raise InputError("The next bulletin is already scheduled. Return it to draft to edit it.")
     for draft in list_open_drafts():
         if not draft.is_amendment and draft.first_date == first_date:
             return draft
@@ -77,11 +86,11 @@ def start_next_draft(editor_name: str) -> BulletinDraft:
     content = previous.content if previous else build_empty_content()
     content = shift_days(clear_texts(content, "special_warning", "amendment"), first_date)
     issue_time = previous.valid_until.astimezone(zone).time() if previous else DEFAULT_ISSUE_TIME
-    # A bulletin issued in the morning rates the same day; one issued later rates the next day.
     issue_date = first_date if issue_time < NOON else first_date - ONE_DAY
     scheduled_at = datetime.combine(issue_date, issue_time, zone)
     valid_until = datetime.combine(issue_date + ONE_DAY, issue_time, zone)
-    values = DraftValues(content, scheduled_at, valid_until, next_update_at=valid_until)
+    is_late = scheduled_at <= get_current_time()
+    values = DraftValues(content, None if is_late else scheduled_at, valid_until, valid_until)
     return create_draft("copy" if previous else "blank", previous, values, editor_name)
 
 
@@ -100,10 +109,9 @@ def start_amendment(editor_name: str) -> BulletinDraft:
     return create_draft("amendment", current, values, editor_name)
 
 
-def get_next_first_date(previous: BulletinRevision | None, zone: ZoneInfo) -> date:
-    now = get_current_time().astimezone(zone)
-    earliest_date = now.date() if now.time() < NOON else now.date() + ONE_DAY
-    return max(earliest_date, previous.first_date + ONE_DAY) if previous else earliest_date
+def get_usual_first_date(local_time: datetime) -> date:
+    """A bulletin issued in the morning rates the same day; one issued later rates the next day."""
+    return local_time.date() if local_time.time() < NOON else local_time.date() + ONE_DAY
 
 
 def shift_days(content: JsonObject, first_date: date) -> JsonObject:
@@ -122,6 +130,7 @@ def create_draft(
         base_revision=base_revision,
         saved_at=get_current_time(),
         saved_by=editor_name,
+        initial_content=values.content,
         **asdict(values),
     )
     db.session.add(draft)
@@ -131,8 +140,6 @@ def create_draft(
 
 def save_draft(draft: BulletinDraft, request: SaveRequest) -> bool:
     """Store `request.values` and return whether they differ from the stored ones."""
-    lock_bulletins()
-    db.session.refresh(draft)
     has_changes = request.values != get_draft_values(draft)
     if has_changes and (draft.published_revision or not _is_based_on_last_save(draft, request)):
         raise DraftConflictError
@@ -149,8 +156,6 @@ def save_draft(draft: BulletinDraft, request: SaveRequest) -> bool:
 
 
 def discard_draft(draft: BulletinDraft) -> None:
-    lock_bulletins()
-    db.session.refresh(draft)
     if draft.published_revision:
         raise InputError("This draft has been published and cannot be discarded.")
     db.session.delete(draft)

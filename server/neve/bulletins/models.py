@@ -4,6 +4,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from neve.bulletins.content import get_day_date
+from neve.clock import get_current_time
 from neve.database import JsonObject, Model
 
 
@@ -52,6 +53,7 @@ class BulletinDraft(Model):
     valid_until: Mapped[datetime | None]
     next_update_at: Mapped[datetime | None]
     content: Mapped[JsonObject]
+    initial_content: Mapped[JsonObject]
     version: Mapped[int] = mapped_column(default=1)
     saved_at: Mapped[datetime]
     saved_by: Mapped[str]
@@ -67,6 +69,11 @@ class BulletinDraft(Model):
     @property
     def is_amendment(self) -> bool:
         return self.origin == "amendment"
+
+    @property
+    def can_be_scheduled(self) -> bool:
+        is_future = self.scheduled_at is not None and self.scheduled_at > get_current_time()
+        return is_future and not self.is_amendment
 
     @property
     def first_date(self) -> date:

@@ -50,10 +50,6 @@ def find_scheduled_revision() -> BulletinRevision | None:
     )
 
 
-def find_latest_revision(bulletin_id: str) -> BulletinRevision | None:
-    return db.session.scalar(select_revisions().filter_by(bulletin_id=bulletin_id).limit(1))
-
-
 def has_season_ended(current_revision: BulletinRevision | None) -> bool:
     conditions = [SeasonEnd.ended_at <= get_current_time()]
     if current_revision:

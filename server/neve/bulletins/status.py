@@ -17,6 +17,10 @@ class BulletinStatus:
     current: BulletinRevision | None
     scheduled: BulletinRevision | None
 
+    @property
+    def latest_of_season(self) -> BulletinRevision | None:
+        return None if self.state == "season_ended" else self.current
+
 
 def get_bulletin_status() -> BulletinStatus:
     current = find_current_revision()

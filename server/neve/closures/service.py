@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import or_, select
+from sqlalchemy import Select, or_, select
 
 from neve.closures.models import Closure
 from neve.extensions import db
@@ -16,6 +16,10 @@ def list_active_closures(today: date) -> Sequence[Closure]:
     ).all()
 
 
-def publish_closure(closure: Closure) -> Closure:
-    """Add `closure`, or replace the one with its id."""
-    return db.session.merge(closure)
+def select_ended_closures(today: date) -> Select[Closure]:
+    return select(Closure).where(Closure.ends_on < today).order_by(Closure.ends_on.desc())
+
+
+def publish_closure(closure: Closure) -> bool:
+    """Add `closure`, or replace the one with its id. Return whether anything changed."""
+    return db.session.is_modified(db.session.merge(closure))

@@ -12,6 +12,6 @@ def find_latest_snow_report() -> SnowReport | None:
     return db.session.scalar(select_snow_reports().limit(1))
 
 
-def publish_snow_report(report: SnowReport) -> SnowReport:
-    """Add `report`, or replace the one with its date."""
-    return db.session.merge(report)
+def publish_snow_report(report: SnowReport) -> bool:
+    """Add `report`, or replace the one with its date. Return whether anything changed."""
+    return db.session.is_modified(db.session.merge(report))

@@ -42,6 +42,7 @@ SUMMARY_NAMES = {
 @dataclass(frozen=True)
 class Product:
     id: str
+    title: str
     languages: frozenset[str]
     issued_at: datetime
     valid_until: datetime
@@ -142,6 +143,7 @@ def _convert_report(product_id: str, report: JsonObject, default_time_zone: str 
     )
     return Product(
         id=product_id,
+        title=report["title"] or "",
         languages=frozenset({language}),
         issued_at=report["issued_at"],
         valid_until=report["valid_until"],

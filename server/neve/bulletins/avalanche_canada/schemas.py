@@ -112,6 +112,7 @@ class ConfidenceSchema(FeedSchema):
 
 
 class ReportSchema(FeedSchema):
+    title = fields.String(load_default=None)
     issued_at = fields.AwareDateTime(data_key="dateIssued", required=True)
     valid_until = fields.AwareDateTime(data_key="validUntil", required=True)
     timezone = fields.String(load_default=None)

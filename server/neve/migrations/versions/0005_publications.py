@@ -48,6 +48,7 @@ def upgrade() -> None:
         sa.Column("valid_until", sa.DateTime(timezone=True)),
         sa.Column("next_update_at", sa.DateTime(timezone=True)),
         sa.Column("content", JSONB(), nullable=False),
+        sa.Column("initial_content", JSONB(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("saved_by", sa.Text(), nullable=False),
