@@ -9,7 +9,6 @@ from neve.config import ConfigurationError
 
 URL_PREFIX = "/console"
 LOGIN_LIFETIME = timedelta(days=7)
-REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 DEFAULT_MAIL_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 OIDC_VARIABLES = ("OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET")
 
@@ -45,6 +44,7 @@ def _read_public_url(environment: Mapping[str, str]) -> str:
 
 def _read_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
     _require_with(environment, "MAIL_SERVER", ("MAIL_SENDER", "PUBLIC_URL"))
+    _require_with(environment, "MAIL_USERNAME", ("MAIL_PASSWORD",))
     security = environment.get("MAIL_SECURITY") or "starttls"
     if security not in DEFAULT_MAIL_PORTS:
         raise ConfigurationError(f"MAIL_SECURITY must be starttls, tls or none, got {security!r}.")

@@ -4,6 +4,7 @@ import os
 import re
 import unicodedata
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import UTC, datetime
 from pathlib import PurePath
 from typing import Any
@@ -103,7 +104,8 @@ class LocalDateTimeField(DateTimeLocalField):
     def process_formdata(self, valuelist: list[str]) -> None:
         if not valuelist:
             return
-        super().process_formdata(valuelist)
+        with suppress(ValueError):
+            super().process_formdata(valuelist)
         naive_time, self.data = self.data, None
         if naive_time is None or not 1900 < naive_time.year < 3000:
             raise ValueError(gettext("Enter a date with a four-digit year, and a time."))

@@ -5,6 +5,7 @@ from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 import flask_babel
+from markupsafe import Markup, escape
 
 from neve.clock import get_current_time
 from neve.mountain_range.service import find_range
@@ -71,7 +72,13 @@ def localize_field(record: object, name: str) -> str:
     return next(filter(None, texts), "")
 
 
+def escape_attribute(value: object) -> Markup:
+    """Escape `value` once. A translated message is Markup, in which a quote is not escaped."""
+    return escape(value).replace(Markup('"'), Markup("&#34;"))
+
+
 TEMPLATE_FILTERS = {
+    "escape_attribute": escape_attribute,
     "format_date": format_date,
     "format_time": format_time,
     "format_instant": format_instant,

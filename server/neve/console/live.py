@@ -9,7 +9,7 @@ from flask_login import current_user
 from flask_socketio import SocketIO, disconnect, join_room, rooms
 from socketio import RedisManager
 
-from neve.console.config import URL_PREFIX
+from neve.console.socket_access import SOCKET_PATH, guard_handshake, watch_logins
 from neve.database import JsonObject
 
 MAX_EVENT_AGE_S = 5
@@ -17,13 +17,20 @@ MAX_MESSAGE_BYTES = 4096
 REDIS_CONNECT_TIMEOUT_S = 1
 
 
-class BackgroundRedisManager(RedisManager):
+class ConsoleClientManager(RedisManager):
     """Publishes from a thread, so that an unreachable Redis never delays the caller."""
 
-    def __init__(self, url: str, channel: str) -> None:
+    def __init__(self, app: Flask) -> None:
+        channel = f"{app.config['REDIS_KEY_PREFIX']}console"
         options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_S, "socket_timeout": None}
-        super().__init__(url, channel, redis_options=options)
+        super().__init__(app.config["REDIS_URL"], channel, redis_options=options)
+        self.app = app
         self.executor = ThreadPoolExecutor(max_workers=1)
+
+    def initialize(self) -> None:
+        """Run once per process, at its first connection."""
+        super().initialize()
+        self.server.start_background_task(watch_logins, self.app, self.server)
 
     def _publish(self, data: JsonObject) -> None:
         self.executor.submit(self._publish_before, data, time.monotonic() + MAX_EVENT_AGE_S)
@@ -34,17 +41,19 @@ class BackgroundRedisManager(RedisManager):
 
 
 def init_live_updates(app: Flask) -> None:
-    channel = f"{app.config['REDIS_KEY_PREFIX']}console"
     socketio = SocketIO(
         app,
-        path=f"{URL_PREFIX}/socket.io",
+        path=SOCKET_PATH,
         async_mode="threading",
         # Long polling would require sticky sessions in front of several processes.
         transports=["websocket"],
         cors_allowed_origins=_is_same_origin,
         max_http_buffer_size=MAX_MESSAGE_BYTES,
-        client_manager=BackgroundRedisManager(app.config["REDIS_URL"], channel),
+        client_manager=ConsoleClientManager(app),
+        # A page's "announce" must be handled after its "subscribe", or it misses the replies.
+        async_handlers=False,
     )
+    app.wsgi_app = guard_handshake(app, app.wsgi_app)  # type: ignore[method-assign, assignment]
     socketio.on_event("connect", _accept_connection)
     socketio.on_event("subscribe", _subscribe_to_topic)
     socketio.on_event("announce", _announce_presence)

@@ -2,6 +2,7 @@
 
 from flask import Response, after_this_request, has_request_context
 from flask_login import current_user
+from sqlalchemy import Select, select
 
 from neve.console.live import emit_event
 from neve.editors.models import AuditEntry
@@ -20,6 +21,10 @@ def record_action(template: str, /, **values: object) -> None:
         entry.editor_id = current_user.id
         after_this_request(_announce_activity)
     db.session.add(entry)
+
+
+def select_audit_entries() -> Select[AuditEntry]:
+    return select(AuditEntry).order_by(AuditEntry.id.desc())
 
 
 def _announce_activity(response: Response) -> Response:

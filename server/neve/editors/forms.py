@@ -1,5 +1,5 @@
 from flask_babel import lazy_gettext
-from wtforms import BooleanField, PasswordField, RadioField
+from wtforms import BooleanField, PasswordField, RadioField, SelectChoice
 from wtforms.validators import EqualTo, InputRequired
 from wtforms.widgets import EmailInput
 
@@ -43,7 +43,7 @@ class ProfileForm(ConsoleForm):
     name = TextField(lazy_gettext("Name"), [InputRequired()], max_length=100)
     mail_language = RadioField(
         lazy_gettext("Language of emails"),
-        choices=list(LANGUAGE_NAMES.items()),
+        choices=[SelectChoice(language, name) for language, name in LANGUAGE_NAMES.items()],
         default=get_language,
     )
 

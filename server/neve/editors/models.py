@@ -1,6 +1,8 @@
 import secrets
 from datetime import datetime
+from typing import Literal
 
+from flask_babel import gettext
 from flask_login import UserMixin
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -31,6 +33,12 @@ class Editor(UserMixin, Model):
     link_expires_at: Mapped[datetime | None]
     last_signed_in_at: Mapped[datetime | None]
 
+    @property
+    def status(self) -> Literal["invited", "active", "deactivated"]:
+        if not self.is_active:
+            return "deactivated"
+        return "active" if self.password_hash or self.last_signed_in_at else "invited"
+
     def get_id(self) -> str:
         return self.login_token
 
@@ -46,3 +54,7 @@ class AuditEntry(Model):
     values: Mapped[JsonObject]
 
     editor: Mapped[Editor | None] = relationship(lazy="joined")
+
+    @property
+    def message(self) -> str:
+        return gettext(self.template) % self.values

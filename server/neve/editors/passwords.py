@@ -9,6 +9,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 
 from neve.clock import get_current_time
 from neve.editors.models import Editor, generate_token
+from neve.editors.rate_limits import PASSWORD_LIMITS, clear_attempts, count_attempt
 from neve.editors.service import find_editor_by_email, revoke_credentials
 from neve.errors import InputError
 from neve.extensions import db
@@ -30,13 +31,18 @@ def set_password(editor: Editor, password: str) -> None:
 
 
 def authenticate_editor(email: str, password: str) -> Editor | None:
+    """Check a password within the rate limits of the current request's client."""
+    count_attempt(PASSWORD_LIMITS, email)
     editor = find_editor_by_email(email)
     password = _normalize_password(password)
     if editor is None or not editor.is_active or editor.password_hash is None:
         # Hash anyway, so that the response time does not reveal which accounts exist.
         generate_password_hash(password)
         return None
-    return editor if check_password_hash(editor.password_hash, password) else None
+    if not check_password_hash(editor.password_hash, password):
+        return None
+    clear_attempts(PASSWORD_LIMITS, email)
+    return editor
 
 
 def issue_link_token(editor: Editor, lifetime: timedelta) -> str:

@@ -2,7 +2,15 @@
 
 from flask import Blueprint
 
-from neve.editors import login_views
+from neve.editors import (
+    account_views,
+    audit_views,
+    login_views,
+    oidc_views,
+    password_views,
+    team_views,
+)
 
 blueprint = Blueprint("editors", __name__, template_folder="templates")
-blueprint.register_blueprint(login_views.blueprint)
+for module in (account_views, audit_views, login_views, oidc_views, password_views, team_views):
+    blueprint.register_blueprint(module.blueprint)

@@ -1,7 +1,10 @@
 import pytest
+from aiosmtpd.controller import Controller
 from flask.testing import FlaskClient
+from flask_mail import Mail
 
 from neve.extensions import db
+from tests.console.mail_server import InboxHandler, find_free_port
 from tests.editors.builders import create_editor
 
 
@@ -69,3 +72,19 @@ def live_events(app, monkeypatch):
         app.extensions["socketio"], "emit", lambda _name, event, to: events.append(event)
     )
     return events
+
+
+@pytest.fixture
+def inbox(app, monkeypatch):
+    """Connects the application to a local SMTP server, whose handler keeps the `messages`."""
+    controller = Controller(InboxHandler(), "127.0.0.1", find_free_port(), ready_timeout=30)
+    controller.start()
+    mail_config = {
+        "MAIL_SERVER": controller.hostname,
+        "MAIL_PORT": controller.port,
+        "MAIL_DEFAULT_SENDER": "console@example.org",
+    }
+    monkeypatch.setitem(app.config, "MAIL_SERVER", controller.hostname)
+    monkeypatch.setitem(app.extensions, "mail", Mail().init_mail(mail_config))
+    yield controller.handler
+    controller.stop()

@@ -1,4 +1,4 @@
-from neve.editors.models import Editor
+from neve.editors.models import AuditEntry, Editor
 from neve.editors.passwords import set_password
 from neve.extensions import db
 
@@ -11,3 +11,9 @@ def create_editor(password=None, **overrides):
     db.session.add(editor)
     db.session.commit()
     return editor
+
+
+def create_audit_entry(**overrides):
+    defaults = {"template": "Invited %(email)s", "values": {"email": "new@example.org"}}
+    db.session.add(AuditEntry(**defaults | overrides))
+    db.session.commit()

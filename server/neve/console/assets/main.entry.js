@@ -6,6 +6,9 @@ import { initRoses } from './rose';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/components.css';
+import './styles/buttons.css';
+import './styles/lists.css';
+import './styles/hazard.css';
 import './styles/forms.css';
 import './styles/rose.css';
 

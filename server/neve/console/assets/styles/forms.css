@@ -26,6 +26,16 @@ textarea {
   outline-offset: -1px;
 }
 
+select:not([multiple]) {
+  padding-right: 36px;
+  background-image: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 12 8"><path d="m1 1.5 5 5 5-5" fill="none" stroke="%234c5b69" stroke-width="2"/></svg>');
+  background-position: right 13px center;
+  background-repeat: no-repeat;
+  background-size: 12px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 textarea {
   min-height: calc(2lh + 22px);
   max-height: 75vh;
@@ -88,6 +98,13 @@ input[type='file'] {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 150px), 1fr));
   gap: 12px;
+}
+
+.filter-form {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-width: 0;
 }
 
 .field-messages:empty,

@@ -147,6 +147,23 @@ a.brand {
   justify-content: space-between;
 }
 
+.row-tight {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 8px;
+  overflow-wrap: anywhere;
+}
+
+.narrow {
+  max-width: 520px;
+}
+
+.centered {
+  align-self: center;
+  text-align: center;
+}
+
 .with-aside {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 320px;

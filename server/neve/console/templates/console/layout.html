@@ -23,7 +23,7 @@
           </div>
         {% endfor %}
         <div class="sidebar-footer">
-          <a class="nav-link" href="/console/account/">
+          <a class="nav-link" href="{{ url_for('console.editors.account.edit_account') }}" {% if request.blueprint == "console.editors.account" %}aria-current="page"{% endif %}>
             {{ ui.icon("circle-user") }}<span class="truncate">{{ current_user.name }}</span>
           </a>
           {% include "console/language_switch.html" %}

@@ -1,7 +1,7 @@
 {# The console's components. Extra keyword arguments become HTML attributes: data_x=1 is data-x="1". #}
 
 {% macro attributes(values) -%}
-  {% for name, value in values.items() if value is not none and value is not false %} {{ name | replace("_", "-") }}{% if value is not true %}="{{ value | forceescape }}"{% endif %}{% endfor %}
+  {% for name, value in values.items() if value is not none and value is not false %} {{ name | replace("_", "-") }}{% if value is not true %}="{{ value | escape_attribute }}"{% endif %}{% endfor %}
 {%- endmacro %}
 
 {% macro script(name) -%}
@@ -177,6 +177,13 @@
       {{ field_messages(field, hint) }}
     </div>
   {% endif %}
+{%- endmacro %}
+
+{% macro read_only_field(label, value) -%}
+  <label class="field">
+    <span class="label">{{ label }}</span>
+    <input value="{{ value }}" readonly{{ attributes(kwargs) }}>
+  </label>
 {%- endmacro %}
 
 {# The fields `<name>_fr` and `<name>_en` side by side. The label of the first names the pair. #}

@@ -9,4 +9,6 @@
     {{ ui.field(form.password, autocomplete="current-password") }}
     {{ ui.button(_("Sign in")) }}
   {% endcall %}
+  {% include "editors/oidc_button.html" %}
+  <a class="centered" href="{{ url_for('console.editors.passwords.request_reset') }}">{{ _("Forgot your password?") }}</a>
 {% endblock %}
