@@ -125,7 +125,7 @@
 {% macro form(form, id="form", class="stack", warn_unsaved=true) -%}
   <form method="post" id="{{ id }}" class="{{ class }}"
     {%- if form | selectattr("max_bytes", "defined") | list %} enctype="multipart/form-data"{% endif %}
-    {{- attributes(dict(kwargs, data_warn_unsaved=warn_unsaved, data_unsaved=warn_unsaved and form.errors | length > 0)) }}>
+    {{- attributes(dict(kwargs, data_warn_unsaved=warn_unsaved, data_unsaved=warn_unsaved and form.is_submitted())) }}>
     {{ csrf_input() }}
     {% for message in form.form_errors %}
       {{ notice(message, "error") }}
