@@ -165,7 +165,7 @@ def build_save_request(form: DraftForm, editor_name: str) -> SaveRequest:
 
 def index_fields(fields: Iterable[Field]) -> dict[str, Field]:
     """Return the inputs of a form, including those of its nested forms, by id."""
-    fields_by_id = {}
+    fields_by_id: dict[str, Field] = {}
     for field in fields:
         is_container = isinstance(field, FieldList | FormField)
         fields_by_id.update(index_fields(field) if is_container else {field.id: field})

@@ -5,7 +5,7 @@ from flask_babel import gettext, lazy_gettext
 from wtforms import ValidationError
 from wtforms.validators import Optional
 
-from neve.console.fields import LongTextField, NumberField, TextField
+from neve.console.fields import LongTextField, NumberField
 from neve.console.forms import ConsoleForm
 
 MAX_NEW_SNOW_CM = 500
@@ -31,8 +31,8 @@ class SnowReportForm(ConsoleForm):
     new24_cm = DepthField(lazy_gettext("New in 24 h"), max_cm=MAX_NEW_SNOW_CM)
     new72_cm = DepthField(lazy_gettext("New in 72 h"), max_cm=MAX_NEW_SNOW_CM)
     base_cm = DepthField(lazy_gettext("Base depth"), max_cm=MAX_BASE_CM)
-    surface_fr = TextField(lazy_gettext("Surface conditions"))
-    surface_en = TextField()
+    surface_fr = LongTextField(lazy_gettext("Surface conditions"), max_length=300)
+    surface_en = LongTextField(max_length=300)
     notes_fr = LongTextField(lazy_gettext("Notes"))
     notes_en = LongTextField()
 

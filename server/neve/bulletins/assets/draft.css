@@ -1,10 +1,21 @@
-/* The draft form's layout, problem cards and scales. */
+/* The layout of the draft page. */
 
 #draft-form {
   container-type: inline-size;
 }
 
-#draft-notices:not(:has(*)),
+@supports (field-sizing: content) {
+  #draft-form textarea {
+    flex: auto;
+    resize: none;
+  }
+}
+
+.page-header [data-presence-topic] {
+  margin: -4px 0 -4px 6px;
+}
+
+#draft-errors:not(:has(*)),
 #changes:not(:has(*)),
 #problems:not(:has(*)) {
   display: none;
@@ -21,118 +32,21 @@
   margin-top: 2px;
 }
 
-.problem {
-  gap: 4px;
-}
-
-.problem-actions {
+.webcam-strip {
   display: flex;
-}
-
-.problem:first-child [data-problem-action='move'] {
-  display: none;
-}
-
-.problem-values {
-  display: flex;
-  flex-flow: row-reverse wrap;
-  align-items: center;
-  justify-content: center;
-  gap: 8px 24px;
-  margin-bottom: 8px;
-}
-
-.problem-values > * {
-  max-width: 100%;
-}
-
-.problem-scales {
-  display: flex;
-  flex: 1 1 300px;
-  flex-direction: column;
   gap: 10px;
-  min-width: 0;
+  padding-bottom: 6px;
+  overflow-x: auto;
+  scroll-snap-type: x mandatory;
+  scrollbar-width: thin;
 }
 
-#add-problem {
-  min-height: 48px;
-  border: 1.5px dashed var(--color-input-border);
-  border-radius: var(--radius-card);
-}
-
-.field.scale {
-  gap: 0;
-}
-
-.field.scale > legend {
-  margin: 0;
-}
-
-.scale output {
-  min-height: 1lh;
-  font-weight: 700;
-}
-
-.scale-steps {
-  display: grid;
-  grid-auto-columns: minmax(0, 1fr);
-  grid-auto-flow: column;
-}
-
-.scale-steps label {
-  position: relative;
-  padding: 4px 0;
-  color: var(--color-text-secondary);
-  font-size: 0.75rem;
-  line-height: 1.2;
-  text-align: center;
-}
-
-.scale-steps label::before {
-  display: block;
-  height: 10px;
-  margin-bottom: 5px;
-  background: var(--color-surface-muted);
-  content: '';
-}
-
-.scale-steps label + label::before {
-  margin-left: 2px;
-}
-
-.scale-steps label:first-child::before {
-  border-radius: 5px 0 0 5px;
-}
-
-.scale-steps label:last-child::before {
-  border-radius: 0 5px 5px 0;
-}
-
-.scale-steps input {
-  position: absolute;
-  inset: 0;
-  width: 100%;
-  height: 100%;
-  margin: 0;
-  border-radius: 6px;
-  appearance: none;
-  cursor: pointer;
-  outline-offset: 0;
-}
-
-@media (hover: hover) {
-  .scale-steps label:hover::before {
-    background: var(--color-accent-on-dark);
-  }
-}
-
-.scale-steps label:has(:checked) {
-  color: var(--color-accent-text);
-  font-weight: 700;
-}
-
-.scale-steps label:has(:checked)::before {
-  background: var(--color-accent);
+.webcam-strip .card {
+  flex: 1 0 280px;
+  gap: 10px;
+  padding-bottom: 10px;
+  outline-offset: -2px;
+  scroll-snap-align: start;
 }
 
 #draft-form .schedule-fields {
@@ -186,9 +100,8 @@
   .draft-aside {
     position: sticky;
     top: 84px;
-    max-height: calc(100vh - 96px);
+    max-height: calc(100vh - 84px);
     overflow-y: auto;
-    border-radius: var(--radius-card);
     scrollbar-width: thin;
   }
 }
@@ -200,18 +113,9 @@
   [data-save-and-open] {
     flex: auto;
   }
-
-  .scale-steps label {
-    font-size: 0.6875rem;
-  }
 }
 
 @media (pointer: coarse) {
-  .scale-steps label {
-    min-height: 48px;
-    padding-top: 8px;
-  }
-
   .keyboard-hint {
     display: none;
   }

@@ -8,6 +8,7 @@ import { initProblems, renderProblems } from './problems';
 import { initRatings } from './ratings';
 import { initScales, renderScales } from './scales';
 import './draft.css';
+import './problems.css';
 import './ratings.css';
 
 const form = document.getElementById('draft-form');
@@ -81,6 +82,7 @@ initScales(form);
 initPhrases();
 renderControls();
 offerBackup();
+document.querySelector('#draft-errors a')?.focus();
 
 form.addEventListener('input', () => {
   renderControls();
@@ -90,7 +92,7 @@ document.addEventListener('click', async ({ target }) => {
   const url = target.closest('[data-save-and-open]')?.dataset.saveAndOpen;
   if (url && (await autosave.save())) location.assign(url);
 });
-addClickListener('draft-notices', (event) => {
+addClickListener('draft-errors', (event) => {
   if (!event.target.hash) return;
   event.preventDefault();
   focusField(document.querySelector(event.target.hash));

@@ -72,6 +72,13 @@
   box-shadow: inset 0 0 0 1.5px var(--color-error);
 }
 
+/* The message takes no space, so that the grid does not move when it disappears. */
+.band-rating .field-messages {
+  position: absolute;
+  top: -2px;
+  right: 0;
+}
+
 @container (width >= 700px) {
   .rating-grid {
     grid-template-columns: repeat(3, minmax(0, 1fr));
@@ -91,6 +98,10 @@
     align-items: center;
     width: 114px;
     height: 38px;
+  }
+
+  .band-rating .field-messages {
+    display: none;
   }
 
   .rating-day:first-child .band-name {

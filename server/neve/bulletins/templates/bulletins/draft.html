@@ -45,20 +45,9 @@
 {% endblock %}
 
 {% block content %}
-<div id="draft-notices" class="stack" data-draft-region>
-  {%- if errors %}
-    {% call ui.notice(_("The draft is saved. Complete it before you publish:"), "error") %}
-      <ul>
-        {% for error in errors %}
-          <li><a href="#{{ error.element_id }}">{{ _("%(subject)s:", subject=error.subject) }}</a> {{ error.message }}</li>
-        {% endfor %}
-      </ul>
-    {% endcall %}
-  {% endif %}
-  {%- if draft.is_amendment and status.scheduled %}
-    {{ ui.notice(_("Another bulletin is scheduled for %(time)s. This amendment does not change it.", time=status.scheduled.publish_at | format_instant)) }}
-  {% endif -%}
-</div>
+{% if draft.is_amendment and status.scheduled %}
+  {{ ui.notice(_("Another bulletin is scheduled for %(time)s. This amendment does not change it.", time=status.scheduled.publish_at | format_instant)) }}
+{% endif %}
 
 <div class="with-aside">
   <form id="draft-form" class="stack" method="post" autocomplete="off" novalidate data-draft-id="{{ draft.id }}" data-version="{{ draft.version }}">
@@ -88,7 +77,7 @@
 
     {{ text_card("special_warning", _("Only for exceptional danger. The app shows it above everything else.")) }}
 
-    {% call ui.card(_("Dates and times")) %}
+    {% call ui.card(_("Dates and times"), _("In the range’s time zone.")) %}
       <div class="field-row schedule-fields">
         {{ ui.field(form.first_date, readonly=draft.is_amendment) }}
         {{ ui.field(form.scheduled_at) if not draft.is_amendment }}

@@ -1,5 +1,18 @@
 {% import "console/ui.html" as ui %}
 <aside class="stack draft-aside">
+  {# Beside the form, so that the fields do not move under the pointer as this list shrinks. #}
+  <div id="draft-errors" data-draft-region>
+    {%- if errors %}
+      {% call ui.notice(_("The draft is saved. Complete it before you publish:"), "error") %}
+        <ul>
+          {% for error in errors %}
+            <li><a href="#{{ error.element_id }}">{{ _("%(subject)s:", subject=error.subject) }}</a> {{ error.message }}</li>
+          {% endfor %}
+        </ul>
+      {% endcall %}
+    {% endif -%}
+  </div>
+
   <div id="changes" data-draft-region>
     {%- if previous %}
       {% set is_same_day = previous.first_date == draft.first_date %}
@@ -47,7 +60,7 @@
         </ul>
       {% endcall %}
     {% endif %}
-    <div class="tiles">
+    <div class="webcam-strip">
       {% for webcam in webcams if webcam.frames %}
         {% set frame = webcam.frames[-1] %}
         <a class="card" href="{{ get_file_url(frame.key) }}" target="_blank">

@@ -67,7 +67,7 @@
       {% endcall %}
     {% elif status.state == "season_ended" %}
       {% call ui.card() %}
-        {% call ui.empty_state("sun", _("The season has ended"), _("The app says so and shows no rating. Publishing a bulletin opens the next season.")) %}
+        {% call ui.empty_state("seedling", _("The season has ended"), _("The app says so and shows no rating. Publishing a bulletin opens the next season.")) %}
           {{ ui.post_button(_("Reopen the season"), url_for(".reopen_season"), confirm=_("The app will show the last bulletin again, marked as expired if it is.")) }}
         {% endcall %}
       {% endcall %}
@@ -91,7 +91,7 @@
     {% endcall %}
     {% if status.state != "season_ended" %}
       {% call ui.card(_("End of the season"), _("The app then shows the date of the last bulletin in place of its ratings.")) %}
-        <div class="actions">{{ ui.post_button(_("End the season"), url_for(".end_season"), icon="sun", confirm=_("The app will stop showing ratings at once.")) }}</div>
+        <div class="actions">{{ ui.post_button(_("End the season"), url_for(".end_season"), icon="seedling", confirm=_("The app will stop showing ratings at once.")) }}</div>
       {% endcall %}
     {% endif %}
   </aside>

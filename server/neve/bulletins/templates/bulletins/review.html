@@ -39,7 +39,7 @@
                   <input type="checkbox" name="confirmed" value="{{ warning.element_id }}" required {{ "autofocus" if loop.first }}>
                   <span><strong>{{ _("%(subject)s:", subject=warning.subject) }}</strong> {{ warning.message }}</span>
                 </label>
-                {{ ui.link_button(_("Correct"), edit_url ~ "#" ~ warning.element_id, "quiet") }}
+                {{ ui.link_button(_("Edit"), edit_url ~ "#" ~ warning.element_id, "quiet") }}
               </li>
             {% endfor %}
           </ul>
