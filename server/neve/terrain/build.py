@@ -23,12 +23,13 @@ from neve.terrain.vector_tiles import render_vector_tile
 # Receives the completed fraction of a job, from 0 to 1.
 ProgressCallback = Callable[[float], None]
 
-# Zoom levels of 512 px tiles. Slope tiles have 256 px, so theirs are one higher.
 MIN_ZOOM = 6
-DETAIL_ZOOM = 13
-MAX_ZOOM = 14
-# A model with smaller cells has slope and contours to MAX_ZOOM instead of DETAIL_ZOOM.
+# A model with smaller cells has contours to zoom 14 instead of 13.
 FINE_RESOLUTION_M = 12
+# One more zoom level triples the elevation archive, which 10% of resolution does not justify.
+MIN_ELEVATION_PIXELS_PER_CELL = 0.9
+# With fewer, more than 5% of the steep cells of rugged terrain show a neighbour's class.
+MIN_SLOPE_PIXELS_PER_CELL = 2.25
 
 
 def ignore_progress(fraction: float) -> None:
@@ -88,20 +89,23 @@ def build_archives_from_files(
 
 
 def _define_tilesets(model: ElevationModel, bounds: Bounds) -> dict[str, Tileset]:
-    detail_zoom = MAX_ZOOM if model.resolution_m < FINE_RESOLUTION_M else DETAIL_ZOOM
-    elevation_zooms = range(MIN_ZOOM, _compute_native_zoom(model, bounds) + 1)
+    parallel_length_m = EQUATOR_LENGTH_M * math.cos(math.radians((bounds[1] + bounds[3]) / 2))
+
+    def compute_zoom(tile_size: int, pixels_per_cell: float) -> int:
+        world_size = parallel_length_m / model.resolution_m * pixels_per_cell
+        return math.ceil(math.log2(world_size / tile_size))
+
+    elevation_zoom = compute_zoom(ELEVATION_TILE_SIZE, MIN_ELEVATION_PIXELS_PER_CELL)
+    slope_zoom = max(14, compute_zoom(SLOPE_TILE_SIZE, MIN_SLOPE_PIXELS_PER_CELL))
+    vector_zoom = 14 if model.resolution_m < FINE_RESOLUTION_M else 13
     layers = [{"id": name, "fields": {}} for name in LAYER_NAMES]
     return {
-        "elevation": Tileset(TileType.WEBP, elevation_zooms, {"encoding": "terrarium"}),
-        "slope": Tileset(TileType.WEBP, range(MIN_ZOOM + 1, detail_zoom + 2), {}),
+        "elevation": Tileset(
+            TileType.WEBP, range(MIN_ZOOM, elevation_zoom + 1), {"encoding": "terrarium"}
+        ),
+        # A map requests 256 px tiles one zoom level higher than 512 px tiles.
+        "slope": Tileset(TileType.WEBP, range(MIN_ZOOM + 1, slope_zoom + 1), {}),
         "vector": Tileset(
-            TileType.MVT, range(MIN_ZOOM, detail_zoom + 1), {"vector_layers": layers}
+            TileType.MVT, range(MIN_ZOOM, vector_zoom + 1), {"vector_layers": layers}
         ),
     }
-
-
-def _compute_native_zoom(model: ElevationModel, bounds: Bounds) -> int:
-    """Return the first zoom whose pixels are no larger than the model's cells."""
-    parallel_length_m = EQUATOR_LENGTH_M * math.cos(math.radians((bounds[1] + bounds[3]) / 2))
-    zoom = math.ceil(math.log2(parallel_length_m / ELEVATION_TILE_SIZE / model.resolution_m))
-    return min(max(zoom, MIN_ZOOM), MAX_ZOOM)

@@ -138,7 +138,10 @@ class _Block:
         )
 
     def sample_slope(self, cells: np.ndarray) -> np.ndarray:
-        slopes = ndimage.map_coordinates(self._slopes, cells, order=1, mode="nearest")
+        # Smoothstep weights. Linear ones would shrink a narrow steep band to its centre line.
+        fractions = cells % 1
+        eased_cells = cells - fractions + fractions**2 * (3 - 2 * fractions)
+        slopes = ndimage.map_coordinates(self._slopes, eased_cells, order=1, mode="nearest")
         # Interpolation spreads NaN into the valid cells beside a void.
         is_unknown = np.isnan(slopes)
         slopes[is_unknown] = _sample_nearest(self._slopes, cells[:, is_unknown])

@@ -22,9 +22,9 @@ def define_plane(slope_deg=35, aspect_deg=90):
     return lambda east, north: 900 - gradient * (east * np.sin(aspect) + north * np.cos(aspect))
 
 
-def define_hills(amplitude_m=220):
-    """Return hills 1,400 m apart. At the default amplitude they hold every slope class."""
-    wave_number = 2 * np.pi / 1400
+def define_hills(amplitude_m=220, wavelength_m=1400):
+    """Return sinusoidal hills. The default ones hold every slope class."""
+    wave_number = 2 * np.pi / wavelength_m
     return lambda east, north: (
         900 + amplitude_m * (np.sin(east * wave_number) + 0.6 * np.cos(north * wave_number))
     )

@@ -32,9 +32,14 @@ def test_slope_is_measured_on_the_ground_in_any_crs(tmp_path, crs):
 
 
 @pytest.mark.skipif(GDALDEM_PATH is None, reason="gdaldem is not installed.")
-@pytest.mark.parametrize("crs", ["EPSG:32620", "EPSG:4326"])
-def test_classes_agree_with_gdaldem(tmp_path, crs):
-    model_path = write_model(tmp_path / "hills.tif", define_hills(), crs=crs)
+@pytest.mark.parametrize(
+    ("crs", "cell_size_m"), [("EPSG:32620", 25), ("EPSG:4326", 25), ("EPSG:32620", 5)]
+)
+def test_classes_of_rugged_terrain_agree_with_gdaldem(tmp_path, crs, cell_size_m):
+    surface = define_hills(amplitude_m=1.5 * cell_size_m, wavelength_m=8.3 * cell_size_m)
+    radius_m = 50 * cell_size_m
+    bounds = [*locate_offset(-radius_m, -radius_m), *locate_offset(radius_m, radius_m)]
+    model_path = write_model(tmp_path / "hills.tif", surface, crs=crs, bounds=bounds, size=100)
 
     assert measure_slope_agreement(model_path, build_test_archives(model_path)["slope"]) >= 0.95
 
