@@ -16,7 +16,12 @@ from neve.terrain.features import LAYER_NAMES, FeatureIndex
 from neve.terrain.geodesy import EQUATOR_LENGTH_M, Bounds
 from neve.terrain.model_source import normalize_model
 from neve.terrain.osm import read_osm_features
-from neve.terrain.raster_tiles import ELEVATION_TILE_SIZE, render_elevation_tile, render_slope_tile
+from neve.terrain.raster_tiles import (
+    ELEVATION_TILE_SIZE,
+    SLOPE_TILE_SIZE,
+    render_elevation_tile,
+    render_slope_tile,
+)
 from neve.terrain.tiles import Tile, list_tiles
 from neve.terrain.vector_tiles import render_vector_tile
 
