@@ -30,3 +30,10 @@ export const EMPTY_CONDITIONS_RESPONSES = {
   '/stations': { stations: [] },
   '/reports': { reports: [] },
 };
+
+/** The same paths, each with `response`. */
+export function buildUniformResponses(response) {
+  return Object.fromEntries(
+    Object.keys(EMPTY_CONDITIONS_RESPONSES).map((path) => [path, response]),
+  );
+}

@@ -1,0 +1,89 @@
+// The content of the weather, snow report, report, webcam and station screens.
+
+import { buildHistory, findGaps, isObservationStale } from '../../domain/history';
+import { buildStation } from '../../tests/builders/stations';
+import { buildPublicForecast, buildWarning } from '../../tests/builders/weather';
+import { buildWebcam } from '../../tests/builders/webcams';
+import { fetchRecords, routeConditions, waitUntilLoaded } from '../support/conditions';
+import { captureState } from '../support/screenshots';
+
+const hasStopped = ({ readings }) => isObservationStale(readings.at(-1).time, Date.now());
+const hasGap = (station) =>
+  !hasStopped(station) && findGaps(buildHistory(station.readings, 'time', Date.now())).length > 0;
+const hasPhotos = (report) => report.photo_urls.length > 0;
+const hasImages = (webcam) => webcam.images.length > 0;
+
+// `matchesRecord` selects the record of a detail screen. The rest are options of openApp.
+const SCREENS = {
+  weather: { path: 'weather' },
+  'weather-imperial': { path: 'weather', units: 'imperial' },
+  'weather-alpine': { path: 'weather?tab=alpine' },
+  'snow-report': { path: 'snow-report' },
+  reports: { path: 'reports' },
+  report: { path: 'reports', matchesRecord: hasPhotos },
+  webcams: { path: 'webcams' },
+  webcam: { path: 'webcams', matchesRecord: hasImages, isSubscriber: true },
+  'webcam-locked': { path: 'webcams', matchesRecord: hasImages },
+  stations: { path: 'stations' },
+  station: { path: 'stations', matchesRecord: hasGap, isSubscriber: true },
+  'station-imperial': {
+    path: 'stations',
+    matchesRecord: hasGap,
+    isSubscriber: true,
+    units: 'imperial',
+  },
+  'station-stopped': { path: 'stations', matchesRecord: hasStopped, isSubscriber: true },
+  'station-locked': { path: 'stations', matchesRecord: hasGap },
+};
+
+async function openContent({ page, openScreen }, { path, matchesRecord, ...options }) {
+  const recordId = matchesRecord && (await fetchRecords(page, path)).find(matchesRecord).id;
+  await openScreen({ path: recordId ? `${path}/${recordId}` : path, ...options });
+  await waitUntilLoaded(page);
+}
+
+/** Presses the middle of `element` and drags to `fraction` of its width, without releasing. */
+async function dragAcross(page, element, fraction) {
+  await element.hover();
+  const { x, y, width, height } = await element.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width * fraction, y + height / 2, { steps: 5 });
+}
+
+for (const [name, screen] of Object.entries(SCREENS)) {
+  captureState(name, (context) => openContent(context, screen), { isFullLength: true });
+}
+
+captureState('station-readout', async (context) => {
+  const { page, t } = context;
+  await openContent(context, SCREENS.station);
+  await dragAcross(page, page.getByRole('img', { name: t('stations.windAndGusts') }), 0.85);
+});
+
+captureState('webcam-history', async (context) => {
+  await openContent(context, SCREENS.webcam);
+  await dragAcross(context.page, context.page.getByRole('slider'), 0.35);
+});
+
+captureState('weather-warning', async (context) => {
+  const forecast = buildPublicForecast({ warnings: [buildWarning()] });
+  const options = await routeConditions(context.page, {
+    responses: { '/public-forecast': { forecast } },
+  });
+  await openContent(context, { path: 'weather', ...options });
+});
+
+captureState('station-no-readings', async (context) => {
+  const stations = [buildStation({ readings: [] })];
+  const options = await routeConditions(context.page, { responses: { '/stations': { stations } } });
+  await openContent(context, { path: 'stations/summit', ...options });
+});
+
+captureState('webcam-no-image', async (context) => {
+  const webcams = [
+    buildWebcam({ images: [] }),
+    buildWebcam({ id: 'boree', name: 'Mont Borée', images: [] }),
+  ];
+  const options = await routeConditions(context.page, { responses: { '/webcams': { webcams } } });
+  await openContent(context, { path: 'webcams/frimas', ...options });
+});
