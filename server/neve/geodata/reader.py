@@ -14,6 +14,8 @@ from neve.geodata.kml import parse_kml
 from neve.geodata.kmz import extract_kml_documents
 from neve.geodata.limits import MAX_FILE_SIZE_MB, MAX_POINT_COUNT
 
+FILE_EXTENSIONS = ("gpx", "kml", "kmz", "geojson", "json", "xml")
+
 
 def read_features(content: bytes, file_name: str) -> list[Feature]:
     """Return the features that have a geometry. The extension of `file_name` selects the format."""

@@ -16,6 +16,7 @@ THUMBNAIL_SIDE_PX = 480
 WEBP_QUALITY = 80
 WEBP_METHOD = 2
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "GIF")
+FILE_EXTENSIONS = ("jpg", "jpeg", "png", "webp", "heic", "heif", "gif")
 
 register_heif_opener()
 

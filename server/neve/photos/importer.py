@@ -4,12 +4,13 @@ import json
 from collections.abc import Collection
 from pathlib import Path
 
-from marshmallow import Schema, fields
+from marshmallow import Schema, fields, validate
 from werkzeug.security import safe_join
 
 from neve.api.schemas import load_input
 from neve.errors import InputError
-from neve.photos.models import Photo
+from neve.photos.errors import name_photo_in_errors
+from neve.photos.models import MAX_CAPTION_LENGTH, Photo
 from neve.photos.service import save_photo
 
 CAPTIONS_FILE_NAME = "captions.json"
@@ -17,8 +18,8 @@ CAPTIONS_FILE_NAME = "captions.json"
 
 class CaptionSchema(Schema):
     file = fields.String(required=True)
-    caption_fr = fields.String()
-    caption_en = fields.String()
+    caption_fr = fields.String(validate=validate.Length(max=MAX_CAPTION_LENGTH))
+    caption_en = fields.String(validate=validate.Length(max=MAX_CAPTION_LENGTH))
 
 
 def import_photos(directory: Path, file_names: Collection[str]) -> dict[str, Photo]:
@@ -26,11 +27,9 @@ def import_photos(directory: Path, file_names: Collection[str]) -> dict[str, Pho
     captions = _read_captions(directory / CAPTIONS_FILE_NAME) if file_names else {}
     photos = {}
     for file_name in file_names:
-        try:
+        with name_photo_in_errors(file_name):
             content = _read_photo(directory, file_name)
             photos[file_name] = save_photo(content, **captions.get(file_name, {}))
-        except InputError as error:
-            raise InputError("Photo %(name)s: %(cause)s", name=file_name, cause=error) from error
     return photos
 
 

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from neve.clock import get_current_time
 from neve.database import Model
 
+MAX_CAPTION_LENGTH = 500
+
 
 class Photo(Model):
     """A captioned image. Its id derives from its content, so one image is one photo."""

@@ -1,6 +1,7 @@
 from dataclasses import asdict
 from pathlib import PurePosixPath
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from neve.extensions import db
@@ -17,6 +18,12 @@ def save_photo(content: bytes, caption_fr: str = "", caption_en: str = "") -> Ph
     photo = db.session.get_one(Photo, photo_id)
     update_captions(photo, caption_fr or photo.caption_fr, caption_en or photo.caption_en)
     return photo
+
+
+def find_photos(photo_ids: list[str]) -> list[Photo]:
+    """Return the existing photos among `photo_ids`, in that order."""
+    photos = db.session.scalars(select(Photo).where(Photo.id.in_(photo_ids)))
+    return sorted(photos, key=lambda photo: photo_ids.index(photo.id))
 
 
 def update_captions(photo: Photo, caption_fr: str, caption_en: str) -> None:

@@ -50,27 +50,39 @@ class DelimitedList(fields.List):
         return super()._deserialize(value, attr, data, **kwargs)
 
 
-def _create_text_field(max_length: int) -> fields.String:
-    no_nul = validate.ContainsNoneOf("\0", error="Must not contain a NUL character.")
-    return fields.String(validate=[validate.Length(max=max_length), no_nul])
+class Text(fields.String):
+    """Text that PostgreSQL can store."""
+
+    def __init__(self, max_length: int) -> None:
+        is_storable = validate.Regexp(
+            r"[^\0\ud800-\udfff]*\Z", error="Must not contain NUL or an unpaired surrogate."
+        )
+        super().__init__(validate=[validate.Length(max=max_length), is_storable])
+
+
+class SingleLineText(Text):
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        return re.sub(
+            r"\s+", " ", super()._deserialize(value, attr, data, **kwargs), flags=re.ASCII
+        )
 
 
 class RouteAttributesSchema(Schema):
     class Meta:
         unknown = EXCLUDE
 
-    name = _create_text_field(MAX_NAME_LENGTH)
-    name_fr = _create_text_field(MAX_NAME_LENGTH)
-    name_en = _create_text_field(MAX_NAME_LENGTH)
-    characteristics_fr = _create_text_field(MAX_CHARACTERISTICS_LENGTH)
-    characteristics_en = _create_text_field(MAX_CHARACTERISTICS_LENGTH)
+    name = SingleLineText(MAX_NAME_LENGTH)
+    name_fr = SingleLineText(MAX_NAME_LENGTH)
+    name_en = SingleLineText(MAX_NAME_LENGTH)
+    characteristics_fr = Text(MAX_CHARACTERISTICS_LENGTH)
+    characteristics_en = Text(MAX_CHARACTERISTICS_LENGTH)
     sector_id = fields.Function(deserialize=lambda value: str(value))
     kind = Choice(KIND_SPELLINGS)
     ates = Choice(ATES_SPELLINGS)
     difficulty = Choice(DIFFICULTY_SPELLINGS)
     premium = Choice(BOOLEAN_SPELLINGS)
     overhead_cells = DelimitedList(fields.String(validate=validate.OneOf(CELLS)))
-    photos = DelimitedList(_create_text_field(MAX_NAME_LENGTH))
+    photos = DelimitedList(Text(MAX_NAME_LENGTH))
 
     @pre_load
     def drop_empty_properties(self, properties: JsonObject, **_: Any) -> JsonObject:

@@ -43,5 +43,5 @@ def _summarize_import(routes: list[Route]) -> str:
 
 def _describe_draft(route: Route) -> str:
     if route.is_complete:
-        return f"  {route.id}: left unpublished by an editor"
+        return f"  {route.id}: review and publish it in the console"
     return f"  {route.id}: no {', '.join(route.missing_columns)}"

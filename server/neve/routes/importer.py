@@ -1,5 +1,6 @@
 """Creates and updates routes from the lines of a file."""
 
+from dataclasses import replace
 from pathlib import Path
 
 from sqlalchemy import select
@@ -9,10 +10,11 @@ from neve.extensions import db
 from neve.maps.service import open_elevation_model
 from neve.mountain_range.service import require_range
 from neve.photos.importer import import_photos
+from neve.routes.changes import lock_routes
 from neve.routes.errors import name_route_in_errors
-from neve.routes.geometry import compute_sector_coverage, find_best_sector, validate_line
+from neve.routes.geometry import compute_sector_coverage, find_best_sector, is_nearby, validate_line
 from neve.routes.lines import RouteLine
-from neve.routes.matching import match_routes
+from neve.routes.matching import build_draft, generate_route_id, match_routes
 from neve.routes.measurement import measure_route
 from neve.routes.models import Route
 from neve.routes.service import edit_routes, load_routes_for_update, set_route_photos
@@ -24,30 +26,55 @@ def import_routes(lines: list[RouteLine], photo_directory: Path) -> list[Route]:
 
     A value that the file omits is kept, and a route that an editor unpublished stays unpublished.
     """
+    routes = match_routes(lines, load_routes_for_update())
+    incomplete_routes = [route for route in routes if not route.is_complete]
+    with edit_routes(routes):
+        _apply_lines(routes, lines)
+        photo_names = dict.fromkeys(name for line in lines for name in line.photo_names)
+        photos = import_photos(photo_directory, photo_names)
+        for route, line in zip(routes, lines, strict=True):
+            if line.photo_names:
+                set_route_photos(route, [photos[name] for name in line.photo_names])
+        for route in incomplete_routes:
+            route.is_published = route.is_complete
+    return routes
+
+
+def create_draft(line: RouteLine) -> Route:
+    """Save `line` as a new, unpublished route."""
+    lock_routes()
+    used_ids = set(db.session.scalars(select(Route.id)))
+    route = build_draft(generate_route_id(line, used_ids), line)
+    with edit_routes([route]):
+        _apply_lines([route], [line])
+    return route
+
+
+def replace_line(route: Route, line: RouteLine) -> None:
+    """Give `route` the geometry of `line`, and none of its attributes."""
+    with edit_routes([route]):
+        _apply_lines([route], [replace(line, attributes={})])
+
+
+def _apply_lines(routes: list[Route], lines: list[RouteLine]) -> None:
     mountain_range = require_range()
     for line in lines:
         with name_route_in_errors(line.name):
             validate_line(line.geometry, mountain_range)
 
     sectors = {sector.id: sector for sector in db.session.scalars(select(Sector))}
-    routes = match_routes(lines, load_routes_for_update())
-    with open_elevation_model() as model, edit_routes(routes):
-        photo_names = dict.fromkeys(name for line in lines for name in line.photo_names)
-        photos = import_photos(photo_directory, photo_names)
+    with open_elevation_model() as model:
         for route, line in zip(routes, lines, strict=True):
-            was_complete = route.is_complete
             with name_route_in_errors(line.name):
                 _copy_line(route, line)
                 measure_route(route, model, mountain_range)
                 route.sector_id = _select_sector_id(route, line, sectors)
-            if line.photo_names:
-                set_route_photos(route, [photos[name] for name in line.photo_names])
-            if route.is_complete and not was_complete:
-                route.is_published = True
-    return routes
 
 
 def _copy_line(route: Route, line: RouteLine) -> None:
+    # The stored ATES class describes the stored line, not other terrain.
+    if route.is_published and "ates" not in line.attributes:
+        route.is_published = is_nearby(route.geometry, line.simplified_geometry)
     route.geometry = line.simplified_geometry
     for column_name, value in line.attributes.items():
         setattr(route, column_name, value)

@@ -53,7 +53,8 @@ def _has_other_kind(route: Route, line: RouteLine) -> bool:
 
 
 def generate_route_id(line: RouteLine, used_ids: set[str]) -> str:
-    route_ids = chain([line.name_slug], (f"{line.name_slug}-{number}" for number in count(2)))
+    prefix = line.route_id or line.name_slug
+    route_ids = chain([prefix], (f"{prefix}-{number}" for number in count(2)))
     return next(route_id for route_id in route_ids if route_id not in used_ids)
 
 

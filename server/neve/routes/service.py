@@ -1,5 +1,7 @@
 """Changes routes."""
 
+import hashlib
+import json
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
@@ -15,6 +17,7 @@ from neve.mountain_range.service import require_range
 from neve.photos.models import Photo
 from neve.routes.changes import lock_routes, record_route_changes
 from neve.routes.errors import name_route_in_errors
+from neve.routes.exposure import sort_cells
 from neve.routes.measurement import measure_route
 from neve.routes.models import Route, RoutePhoto
 from neve.routes.schemas import RouteSchema
@@ -47,6 +50,25 @@ def edit_routes(routes: Sequence[Route]) -> Iterator[None]:
 
 def _capture_state(route: Route) -> JsonObject:
     return ROUTE_SCHEMA.dump(route) | {"is_published": route.is_published}
+
+
+def compute_route_version(route: Route) -> str:
+    """Return a value that changes with the route's content, its captions and its status."""
+    return hashlib.sha256(json.dumps(_capture_state(route), sort_keys=True).encode()).hexdigest()
+
+
+def set_route_cells(route: Route, cells: list[str]) -> None:
+    sorted_cells = sort_cells(cells)
+    route.edited_cells = None if sorted_cells == route.proposed_cells else sorted_cells
+
+
+def set_route_kind(route: Route, kind: str) -> None:
+    """Set `kind`, and reverse a line that then runs against it."""
+    if kind == route.kind:
+        return
+    route.kind = kind
+    with open_elevation_model() as model:
+        measure_route(route, model, require_range())
 
 
 def set_route_photos(route: Route, photos: list[Photo]) -> None:

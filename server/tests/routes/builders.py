@@ -9,6 +9,8 @@ from tests.geodata.builders import build_geojson, build_geojson_line
 
 # On the terrain of `create_range_map`, this line descends 148 m eastward from 900 m.
 DESCENT = [[-63.0, 48.55], [-62.998, 48.55]]
+CORRECTED_DESCENT = [[-63.0, 48.5502], [-62.998, 48.5502]]
+DISTANT_DESCENT = [[-63.0, 48.555], [-62.998, 48.555]]
 
 
 def create_route(sector_id, id="north-bowl", photos=(), **overrides):

@@ -41,4 +41,4 @@ def test_one_invalid_route_cancels_the_whole_import(cli_runner, client, range_ma
 def test_import_without_terrain_names_the_missing_step(cli_runner, sector, tmp_path):
     result = cli_runner.invoke(cli, ["import", write_routes(tmp_path, build_route_feature())])
 
-    assert "terrain import" in result.stderr
+    assert "Import the terrain first" in result.stderr

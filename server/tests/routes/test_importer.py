@@ -5,7 +5,9 @@ import pytest
 from neve.errors import InputError
 from tests.photos.builders import build_image
 from tests.routes.builders import (
+    CORRECTED_DESCENT,
     DESCENT,
+    DISTANT_DESCENT,
     build_route_feature,
     import_features,
     import_route,
@@ -15,8 +17,6 @@ from tests.sectors.builders import create_sector
 
 pytestmark = pytest.mark.usefixtures("range_map")
 
-CORRECTED_DESCENT = [[-63.0, 48.5502], [-62.998, 48.5502]]
-DISTANT_DESCENT = [[-63.0, 48.555], [-62.998, 48.555]]
 DESCENT_OUTSIDE_SECTOR = [[-63.0, 48.565], [-62.998, 48.565]]
 
 
@@ -117,6 +117,20 @@ def test_id_selects_the_route_to_update():
     import_route(DISTANT_DESCENT, id="bowl", name_en="Upper Bowl")
 
     assert route.name_en == "Upper Bowl"
+
+
+def test_line_moved_without_an_ates_class_is_withdrawn_and_keeps_its_class():
+    route = import_route(id="bowl", ates="simple")
+
+    import_route(DISTANT_DESCENT, id="bowl", ates=None)
+
+    assert (route.is_published, route.ates) == (False, "simple")
+
+
+def test_line_moved_with_an_ates_class_stays_published():
+    import_route(id="bowl", ates="simple")
+
+    assert import_route(DISTANT_DESCENT, id="bowl", ates="complex").is_published
 
 
 def test_simplifies_the_line():

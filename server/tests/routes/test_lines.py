@@ -71,6 +71,16 @@ def test_names_the_route_and_the_value_of_an_unknown_rating(properties, expected
         read_line(**properties)
 
 
+def test_a_name_is_one_line():
+    assert read_line(name="North\r\n\tBowl").name == "North Bowl"
+
+
+@pytest.mark.parametrize("character", ["\0", "\ud83d"], ids=["nul", "surrogate"])
+def test_rejects_text_that_cannot_be_stored(character):
+    with pytest.raises(InputError, match="characteristics_en: Must not contain NUL"):
+        read_line(characteristics_en=f"Steep{character}")
+
+
 def test_a_row_number_is_not_a_route_id():
     assert read_line(id=1).route_id == ""
 
