@@ -15,6 +15,8 @@ from neve.terrain.profile import LineMeasurement, TerrainSample
 MIN_SLOPE_DEG = 10
 ASPECT_TOLERANCE_DEG = 10
 BAND_TOLERANCE_M = 30
+# Skiers name a route's aspect after its steep pitch: 100 m at 40° weigh as much as 1,600 m at 20°.
+SLOPE_WEIGHT_EXPONENT = 4
 
 
 def propose_cells(measurement: LineMeasurement, mountain_range: MountainRange) -> list[str]:
@@ -38,7 +40,7 @@ def compute_main_aspect(samples: list[TerrainSample]) -> str | None:
     weights: dict[str, float] = defaultdict(float)
     for sample in samples:
         if sample.is_on_line and sample.slope_deg >= MIN_SLOPE_DEG:
-            weights[get_aspect(sample.aspect_deg)] += sample.slope_deg
+            weights[get_aspect(sample.aspect_deg)] += sample.slope_deg**SLOPE_WEIGHT_EXPONENT
     return max(weights, key=lambda aspect: weights[aspect], default=None)
 
 
