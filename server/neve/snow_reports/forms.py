@@ -1,4 +1,5 @@
 import math
+from contextlib import suppress
 from typing import Any
 
 from flask_babel import gettext, lazy_gettext
@@ -9,7 +10,8 @@ from neve.console.fields import LongTextField, NumberField
 from neve.console.forms import ConsoleForm
 
 MAX_NEW_SNOW_CM = 500
-MAX_BASE_CM = 1500
+# Below 1000, so that a comma or a point is never a thousands separator.
+MAX_BASE_CM = 999
 
 
 class DepthField(NumberField):
@@ -20,11 +22,11 @@ class DepthField(NumberField):
         self.max_cm = max_cm
 
     def parse_number(self, text: str) -> int:
-        depth_cm = super().parse_number(text)
-        if not 0 <= depth_cm <= self.max_cm:
-            raise ValueError(gettext("Enter a depth from 0 to %(limit)s cm.", limit=self.max_cm))
-        # `round` would turn 12.5 into 12 but 13.5 into 14.
-        return math.floor(depth_cm + 0.5)
+        with suppress(ValueError):
+            if 0 <= (depth_cm := super().parse_number(text)) <= self.max_cm:
+                # `round` would turn 12.5 into 12 but 13.5 into 14.
+                return math.floor(depth_cm + 0.5)
+        raise ValueError(gettext("Enter a depth from 0 to %(limit)s cm.", limit=self.max_cm))
 
 
 class SnowReportForm(ConsoleForm):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.bulletins.builders import parse_local_time
+from tests.bulletins.builders import create_bulletin, parse_local_time
 
 
 @pytest.fixture(autouse=True)
@@ -12,3 +12,9 @@ def set_local_time(time_machine):
 
     set_time("2027-01-12 17:00")
     return set_time
+
+
+@pytest.fixture
+def current_bulletin(app):
+    """Rates January 12 to 14 and expires on January 12 at 18:00."""
+    return create_bulletin()
