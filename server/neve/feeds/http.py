@@ -79,6 +79,11 @@ def fetch_url(
     raise InputError("The URL redirects more than %(limit)s times.", limit=MAX_REDIRECT_COUNT)
 
 
+def validate_url(url: str) -> None:
+    """Raise an InputError if `fetch_url` cannot parse `url`. Sends no request."""
+    _prepare_request(url, params=None, headers=None)
+
+
 class _PinnedAdapter(HTTPAdapter):
     """Connects to a checked address, so that a second DNS answer cannot replace it."""
 
@@ -142,11 +147,18 @@ def _send_request(
         adapter.send(request, stream=True, timeout=SOCKET_TIMEOUT_S) as response,
     ):
         if response.is_redirect:
-            return _Redirect(urljoin(response.url, response.headers["Location"]))
+            return _read_redirect(response)
         if response.status_code != HTTPStatus.OK:
             raise _StatusError(response.status_code)
         content = _read_content(response, max_bytes, deadline)
         return FetchResult(content, parse_date(response.headers.get("Last-Modified")))
+
+
+def _read_redirect(response: requests.Response) -> _Redirect:
+    try:
+        return _Redirect(urljoin(response.url, response.headers["Location"]))
+    except ValueError as error:
+        raise InputError("The URL redirects to an invalid address.") from error
 
 
 def _read_content(response: requests.Response, max_bytes: int, deadline: float) -> bytes:
@@ -155,9 +167,8 @@ def _read_content(response: requests.Response, max_bytes: int, deadline: float) 
     while chunk := response.raw.read1(CHUNK_SIZE_BYTES, decode_content=True):
         content += chunk
         if len(content) + (response.raw.length_remaining or 0) > max_bytes:
-            raise InputError(
-                "The response is larger than %(limit)s MB.", limit=f"{max_bytes / 1e6:g}"
-            )
+            limit_mb = max_bytes // 1_000_000
+            raise InputError("The response is larger than %(limit)s MB.", limit=limit_mb)
         if time.monotonic() > deadline:
             raise requests.Timeout
     return bytes(content)

@@ -1,6 +1,7 @@
 import secrets
 from datetime import datetime, timedelta
 from typing import ClassVar, Literal
+from urllib.parse import urlsplit
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -31,6 +32,16 @@ class Source(Model):
     failing_since: Mapped[datetime | None]
     # The template and values of an InputError, so that each editor reads it in their language.
     error_details: Mapped[JsonObject | None]
+
+    @property
+    def hostname(self) -> str:
+        """The part of `url` that holds no credentials."""
+        return urlsplit(self.url).hostname or ""
+
+    @property
+    def read_settings(self) -> tuple[object, ...]:
+        """The settings that determine what a poll reads."""
+        return (self.url,)
 
     @property
     def error(self) -> InputError | None:

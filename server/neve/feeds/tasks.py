@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from celery import shared_task
 
+from neve.console.live import emit_event
 from neve.extensions import db
 from neve.feeds.models import Source
 from neve.feeds.polling import poll_source
@@ -28,6 +29,7 @@ def run_poll(source_id: str) -> None:
     if source := db.session.get(Source, source_id):
         poll_source(source)
         db.session.commit()
+        emit_event("feeds", "polled")
 
 
 @shared_task(name="feeds.prune")

@@ -17,6 +17,10 @@ class ReportSource(Source):
     id: Mapped[str] = mapped_column(ForeignKey(Source.id, ondelete="CASCADE"), primary_key=True)
     api_key: Mapped[str] = mapped_column(default="")
 
+    @property
+    def read_settings(self) -> tuple[object, ...]:
+        return (self.url, self.api_key)
+
 
 class ReportPhoto(Model):
     __tablename__ = "report_photos"

@@ -9,7 +9,7 @@ from neve.clock import get_current_time
 from neve.errors import InputError
 from neve.extensions import db
 from neve.feeds.history import is_in_future
-from neve.feeds.http import Fetch, fetch_url
+from neve.feeds.http import Fetch
 from neve.mountain_range.service import require_range
 from neve.photos.images import MAX_IMAGE_SIZE_MB, store_image
 from neve.reports.models import Report, ReportPhoto, ReportSource
@@ -23,7 +23,7 @@ PHOTO_SIDE_PX = 1600
 PHOTO_TIME_LIMIT_S = 20
 
 
-def fetch_submissions(source: ReportSource, fetch: Fetch = fetch_url) -> SubmissionList:
+def fetch_submissions(source: ReportSource, fetch: Fetch) -> SubmissionList:
     """Return the submissions observed inside the range's bounds within REPORT_WINDOW."""
     mountain_range = require_range()
     west, south, east, north = mountain_range.bounds

@@ -64,7 +64,8 @@ def _find_declared_unit(table: Table, index: int, measurement: Measurement) -> s
     name = table.names[index]
     words = [word for word in re.split(r"[\s_]+", name) if word]
     unit_words = [word for word in words[1:] if measurement.find_unit(word)]
-    return table.unit_cells[index] or split_name(name)[1] or (unit_words[-1] if unit_words else "")
+    unit_cell = table.unit_cells[index].strip("-–—")
+    return unit_cell or split_name(name)[1] or (unit_words[-1] if unit_words else "")
 
 
 def _select_unit(measurement: Measurement, name: str, unit_text: str, is_configured: bool) -> Unit:

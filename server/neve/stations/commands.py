@@ -14,7 +14,7 @@ from neve.stations.service import (
     select_recent_readings,
 )
 from neve.stations.table import MAX_FILE_BYTES
-from neve.stations.timestamps import DATE_ORDERS
+from neve.stations.timestamps import DATE_ORDERS, MAX_UTC_OFFSET_HOURS, MIN_UTC_OFFSET_HOURS
 
 cli = CommandGroup("stations", help="Manage weather stations.")
 
@@ -56,7 +56,7 @@ def _parse_assignments(
 @click.option(
     "--utc-offset",
     "utc_offset_hours",
-    type=click.FloatRange(-12, 14),
+    type=click.FloatRange(MIN_UTC_OFFSET_HOURS, MAX_UTC_OFFSET_HOURS),
     metavar="HOURS",
     help="UTC offset of times that state none, such as -5.",
 )

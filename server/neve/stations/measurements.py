@@ -34,8 +34,8 @@ class Measurement:
 
 
 TEMPERATURE_UNITS = (
-    Unit("°C", "(deg|degrees?)?c|(degrees?)?celsius"),
-    Unit("°F", "(deg|degrees?)?f|(degrees?)?fahrenheit", factor=5 / 9, offset=-32),
+    Unit("°C", "(o|deg|degrees?)?c|(degrees?)?celsius"),
+    Unit("°F", "(o|deg|degrees?)?f|(degrees?)?fahrenheit", factor=5 / 9, offset=-32),
     Unit("K", "k|kelvin", offset=-273.15),
 )
 SPEED_UNITS = (
@@ -45,7 +45,7 @@ SPEED_UNITS = (
     Unit("kn", "kn|kts?|knots?", factor=1.852),
 )
 DIRECTION_UNITS = (
-    Unit("°", "|deg|degrees?|degrs?"),
+    Unit("°", "|o|deg|degrees?|degrs?"),
     Unit("10°", "10s?(deg.*)?", factor=10),
 )
 DEPTH_UNITS = (
@@ -55,7 +55,7 @@ DEPTH_UNITS = (
     Unit("in", "in|inch(es)?", factor=2.54),
 )
 
-_SPEED_SUFFIX = "(_ms|_kmh|_kph|_mph|_kts)?"
+_SPEED_SUFFIX = "(_m_?s|_km_?h|_kph|_mph|_kts)?"
 
 # The patterns match the output of `normalize_name`. The standard names are, in order, those of
 # this API, Avalanche Canada, FTS360, Québec's RSCQ and MeteoSwiss.
@@ -65,7 +65,7 @@ MEASUREMENTS = {
         minimum=-70,
         maximum=60,
         standard_name_pattern="temp_c|airtempavg|temp|tins|tre200h0",
-        generic_name_pattern="(airt[cf]?|(air_?)?temp(erature|_rature)?)(_[cf])?(_avg)?",
+        generic_name_pattern="(air_?t[cf]?|(air_?)?temp(erature|_rature)?)(_[cf])?(_avg)?",
     ),
     "wind_kmh": Measurement(
         SPEED_UNITS,

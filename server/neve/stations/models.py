@@ -21,6 +21,10 @@ class Station(PointMixin, Source):
     utc_offset_hours: Mapped[float | None]
     date_order: Mapped[str | None]
 
+    @property
+    def read_settings(self) -> tuple[object, ...]:
+        return (self.url, self.columns, self.units, self.utc_offset_hours, self.date_order)
+
 
 class StationReading(Model):
     __tablename__ = "station_readings"

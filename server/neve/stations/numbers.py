@@ -5,14 +5,14 @@ from collections.abc import Iterable
 
 from neve.errors import InputError
 
-# Values that loggers write for a failed or out-of-range measurement.
-MISSING_VALUE_MARKERS = {6999, 7999, 9999, 99999}
 NUMBER_PATTERN = re.compile(r"[+-]?(\d+\.?\d*|\.\d+)([eE][+-]?\d+)?")
 # The last mark of a number, when the digits around it cannot be thousands groups.
 DECIMAL_MARK_PATTERN = re.compile(
     r"[+-]?(?![1-9]\d{0,2}[.,]\d{3}$)[\d.,]*?([.,])\d+([eE][+-]?\d+)?"
 )
 GROUPED_BY_COMMA_PATTERN = re.compile(r"[+-]?\d{1,3},\d{3}")
+GROUP_SEPARATOR_PATTERNS = {".": re.compile(r",(?=\d{3}\b)"), ",": re.compile(r"\.(?=\d{3}\b)")}
+SPACING_PATTERN = re.compile(r"[\s'’]")
 
 
 def infer_decimal_mark(texts: Iterable[str]) -> str:
@@ -30,14 +30,12 @@ def infer_decimal_mark(texts: Iterable[str]) -> str:
 
 
 def parse_number(text: str, decimal_mark: str) -> float | None:
-    """Return None for a missing-value marker and for any text that is not a number."""
-    group_separator = "," if decimal_mark == "." else "."
-    text = re.sub(rf"[{group_separator}](?=\d{{3}}\b)", "", _clean_text(text)).replace(",", ".")
-    if not NUMBER_PATTERN.fullmatch(text):
-        return None
-    number = float(text)
-    return None if abs(number) in MISSING_VALUE_MARKERS else number
+    """Return None for a text that is not a number, such as NAN or ////."""
+    text = GROUP_SEPARATOR_PATTERNS[decimal_mark].sub("", _clean_text(text)).replace(",", ".")
+    return float(text) if NUMBER_PATTERN.fullmatch(text) else None
 
 
 def _clean_text(text: str) -> str:
-    return re.sub(r"[\s'’]", "", text).replace("\N{MINUS SIGN}", "-")
+    text = SPACING_PATTERN.sub("", text).replace("\N{MINUS SIGN}", "-")
+    # Spreadsheets can format -7.5 as (7.5) or 7.5-.
+    return f"-{text.strip('()-')}" if text.endswith((")", "-")) else text

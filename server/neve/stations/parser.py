@@ -1,5 +1,6 @@
 """Converts a station file to readings in the API's units."""
 
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -13,6 +14,10 @@ from neve.stations.table import Table, normalize_name, read_table
 from neve.stations.timestamps import CLOCK_PATTERN, parse_timestamps, split_timestamp
 
 VALUE_DIGIT_COUNT = 3
+# Values that loggers write for a failed or out-of-range measurement.
+MISSING_VALUE_MARKERS = {6999, 7999, 9999, 99999}
+# A spreadsheet's error value, such as #DIV/0!, does not match.
+TEXT_WITH_DIGIT_PATTERN = re.compile(r"[^#\d]*\d")
 # A reset clock repeats a few times. More conflicts mean that the file mixes several series.
 MAX_CONFLICT_RATIO = 0.25
 
@@ -58,8 +63,6 @@ def parse_station_file(content: bytes, options: ParserOptions) -> ParsedFile:
 
 
 def _parse_times(table: Table, options: ParserOptions) -> list[datetime | None]:
-    if not table.rows:
-        raise InputError("The file has no data row that matches its header.")
     is_utc = "utc" in normalize_name(table.names[table.time_indexes[0]]).split("_")
     texts = [_join_time_cells([row.cells[i] for i in table.time_indexes]) for row in table.rows]
     times = parse_timestamps(texts, 0 if is_utc else options.utc_offset_hours, options.date_order)
@@ -84,13 +87,22 @@ def _join_time_cells(cells: list[str]) -> str:
 
 def _parse_values(table: Table, key: str, column: Column, decimal_mark: str) -> list[float | None]:
     texts = [row.cells[column.index] for row in table.rows]
-    values = {text: _parse_value(text, key, column, decimal_mark) for text in set(texts)}
+    numbers = {text: parse_number(text, decimal_mark) for text in dict.fromkeys(texts)}
+    # One unreadable cell is a missing value. A column of them is a format that is not supported.
+    text_with_digit = next(filter(TEXT_WITH_DIGIT_PATTERN.match, numbers), None)
+    if text_with_digit and all(number is None for number in numbers.values()):
+        raise InputError(
+            "Line %(line)s: expected a plain number in the column “%(name)s”, got “%(text)s”.",
+            line=table.rows[texts.index(text_with_digit)].line_number,
+            name=column.name,
+            text=text_with_digit,
+        )
+    values = {text: _convert_number(number, key, column) for text, number in numbers.items()}
     return [values[text] for text in texts]
 
 
-def _parse_value(text: str, key: str, column: Column, decimal_mark: str) -> float | None:
-    number = parse_number(text, decimal_mark)
-    if number is None:
+def _convert_number(number: float | None, key: str, column: Column) -> float | None:
+    if number is None or abs(number) in MISSING_VALUE_MARKERS:
         return None
     value = column.unit.convert_value(number)
     if not MEASUREMENTS[key].minimum <= value <= MEASUREMENTS[key].maximum:
@@ -105,6 +117,6 @@ def _remove_duplicates(readings: list[Reading]) -> list[Reading]:
     if len(conflicts) > len(readings) * MAX_CONFLICT_RATIO:
         raise InputError(
             "Several rows have different values for %(time)s. Expected one station per file.",
-            time=f"{conflicts[0].time:%Y-%m-%d %H:%M} UTC",
+            time=conflicts[0].time.strftime("%Y-%m-%d %H:%M UTC"),
         )
     return [readings_by_time[time] for time in sorted(readings_by_time)]

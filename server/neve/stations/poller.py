@@ -3,14 +3,14 @@ from urllib.parse import urlsplit
 
 from neve.clock import get_current_time
 from neve.feeds.history import HISTORY_RETENTION
-from neve.feeds.http import Fetch, fetch_url
+from neve.feeds.http import Fetch
 from neve.stations.models import Station
 from neve.stations.parser import ParsedFile, parse_station_file
 from neve.stations.service import get_parser_options, save_readings, select_recent_readings
 from neve.stations.table import MAX_FILE_BYTES
 
 
-def fetch_readings(station: Station, fetch: Fetch = fetch_url) -> ParsedFile:
+def fetch_readings(station: Station, fetch: Fetch) -> ParsedFile:
     """Return the station's file, reduced to the readings that a poll stores."""
     response = fetch(station.url, params=_build_params(station.url), max_bytes=MAX_FILE_BYTES)
     parsed_file = parse_station_file(response.content, get_parser_options(station))

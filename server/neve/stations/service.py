@@ -45,7 +45,7 @@ def require_station(name: str) -> Station:
         raise InputError(
             "Expected the name or ID of one station, got “%(name)s”. Stations: %(stations)s.",
             name=name,
-            stations=", ".join(f"{station.name} ({station.id})" for station in stations) or "0",
+            stations=", ".join(f"{station.name} ({station.id})" for station in stations) or "–",
         )
     return matches[0]
 
@@ -90,7 +90,7 @@ def select_recent_readings(readings: list[Reading]) -> list[Reading]:
     if not usable_readings:
         raise InputError("No row has a valid time and measurement.")
     if is_in_future(usable_readings[-1].time):
-        raise InputError("The latest reading is in the future. Check the logger's UTC offset.")
+        raise InputError("The latest reading is in the future. Check the logger’s UTC offset.")
     start_time = min(now - HISTORY_RETENTION, usable_readings[-1].time)
     return [reading for reading in usable_readings if reading.time >= start_time]
 
@@ -108,6 +108,10 @@ def save_readings(station: Station, readings: list[Reading]) -> None:
     station.latest_data_at = db.session.scalar(
         select(func.max(StationReading.time)).where(StationReading.station_id == station.id)
     )
+
+
+def delete_readings(station: Station) -> None:
+    db.session.execute(delete(StationReading).filter_by(station_id=station.id))
 
 
 def prune_readings() -> None:

@@ -2,6 +2,7 @@
 
 import csv
 import re
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
@@ -41,7 +42,9 @@ def read_table(content: bytes, time_name: str | None) -> Table:
     if len(content) > MAX_FILE_BYTES:
         raise InputError("The file is larger than %(limit)s MB.", limit=MAX_FILE_BYTES // 1_000_000)
     # Only names and units can hold non-ASCII characters, and their comparison ignores those.
-    text = content.decode("utf-8-sig", errors="replace")
+    text = unicodedata.normalize("NFKC", content.decode("utf-8-sig", errors="replace"))
+    if not text.strip():
+        raise InputError("The file is empty.")
     if text.lstrip().startswith(("[", "{")):
         return _read_json_table(content, time_name)
     return _read_delimited_table(text, time_name)
@@ -102,9 +105,11 @@ def _read_delimited_table(text: str, time_name: str | None) -> Table:
             raise InputError("The columns change at line %(line)s.", line=row.line_number)
 
     # TOA5 has a row of units and a row of processing codes between the names and the data.
-    label_rows = []
+    label_rows: list[Row] = []
     while rows and len(label_rows) < 2 and not re.search(r"\d", rows[0].cells[time_index]):
         label_rows.append(rows.pop(0))
+    if not rows:
+        raise InputError("The file has no data row that matches its header.")
     unit_cells = label_rows[0].cells if label_rows else [""] * len(names)
     return Table(names, unit_cells, time_indexes, rows, malformed_row_count)
 

@@ -10,6 +10,8 @@ from dateutil import parser as date_parser
 from neve.errors import InputError
 
 DATE_ORDERS = ("dmy", "mdy", "ymd")
+MIN_UTC_OFFSET_HOURS = -12
+MAX_UTC_OFFSET_HOURS = 14
 MIN_YEAR = 1970
 MAX_YEAR = 2200
 
@@ -55,7 +57,7 @@ def parse_timestamps(
         offset = default_offset if stated_offset is None else stated_offset
         if offset is None:
             raise InputError(
-                "The time “%(text)s” has no time zone. Set the logger's UTC offset.", text=text
+                "The time “%(text)s” has no time zone. Set the logger’s UTC offset.", text=text
             )
         times.append(datetime.combine(day, time(), UTC) + time_of_day - offset)
     return times
@@ -73,7 +75,11 @@ def _infer_date_order(date_texts: Iterable[str]) -> str:
         tuple(_parse_date(match[0], order) for match in matches): order
         for order in (DATE_ORDERS if can_start_with_year else ("dmy", "mdy"))
     }
-    valid_orders = [order for dates, order in orders_by_result.items() if None not in dates]
+    # A date that is impossible in every order is a corrupt row, and says nothing about the order.
+    corrupt_count = sum(not any(dates) for dates in zip(*orders_by_result, strict=True))
+    valid_orders = [
+        order for dates, order in orders_by_result.items() if dates.count(None) == corrupt_count
+    ]
     if len(valid_orders) != 1:
         raise InputError(
             "The order of day and month in “%(text)s” is ambiguous. Set the date order.",

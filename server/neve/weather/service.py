@@ -15,3 +15,7 @@ def build_forecast_source(url: str = "") -> ForecastSource:
 def find_public_forecast() -> JsonObject | None:
     source = find_forecast_source()
     return PublicForecastSchema().load(source.forecast) if source and source.forecast else None
+
+
+def delete_forecast(source: ForecastSource) -> None:
+    source.forecast = None

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from neve.clock import get_current_time
 from neve.extensions import db
-from neve.feeds.http import Fetch, fetch_url
+from neve.feeds.http import Fetch
 from neve.photos.images import store_image
 from neve.webcams.models import Webcam, WebcamFrame
 
@@ -15,7 +15,7 @@ FRAME_SIDE_PX = 1280
 FRAME_INTERVAL = timedelta(hours=1)
 
 
-def fetch_frame(webcam: Webcam, fetch: Fetch = fetch_url) -> WebcamFrame:
+def fetch_frame(webcam: Webcam, fetch: Fetch) -> WebcamFrame:
     """Store the webcam's current image, and return its frame without adding it to the history."""
     response = fetch(webcam.url, max_bytes=MAX_FRAME_BYTES)
     image = store_image(response.content, max_side_px=FRAME_SIDE_PX)

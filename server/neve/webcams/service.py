@@ -33,6 +33,10 @@ def list_webcam_histories() -> list[WebcamHistory]:
     ]
 
 
+def delete_frames(webcam: Webcam) -> None:
+    db.session.execute(delete(WebcamFrame).filter_by(webcam_id=webcam.id))
+
+
 def prune_frames() -> None:
     is_retained = build_recent_condition(
         WebcamFrame.webcam_id, WebcamFrame.taken_at, HISTORY_RETENTION
