@@ -34,6 +34,10 @@ class Source(Model):
     error_details: Mapped[JsonObject | None]
 
     @property
+    def display_name(self) -> str:
+        return self.name
+
+    @property
     def hostname(self) -> str:
         """The part of `url` that holds no credentials."""
         return urlsplit(self.url).hostname or ""

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 
+from flask_babel import gettext
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -16,6 +17,10 @@ class ReportSource(Source):
 
     id: Mapped[str] = mapped_column(ForeignKey(Source.id, ondelete="CASCADE"), primary_key=True)
     api_key: Mapped[str] = mapped_column(default="")
+
+    @property
+    def display_name(self) -> str:
+        return gettext("Network reports")
 
     @property
     def read_settings(self) -> tuple[object, ...]:

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from flask_babel import gettext
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,3 +20,7 @@ class ForecastSource(Source):
     id: Mapped[str] = mapped_column(ForeignKey(Source.id, ondelete="CASCADE"), primary_key=True)
     # The last good forecast, serialized by PublicForecastSchema.
     forecast: Mapped[JsonObject | None]
+
+    @property
+    def display_name(self) -> str:
+        return gettext("Public forecast")

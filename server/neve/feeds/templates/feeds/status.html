@@ -2,10 +2,6 @@
 
 {% import "console/ui.html" as ui %}
 
-{% macro source_name(source) -%}
-  {{ {"forecast": _("Public forecast"), "reports": _("Network reports")}.get(source.kind, source.name) }}
-{%- endmacro %}
-
 {% macro state_chip(source) -%}
   {% set label, tone, icon = {
     "pending": (_("Not read yet"), "neutral", "hourglass-half"),
