@@ -14,8 +14,8 @@ from neve.weather.service import find_forecast_source, find_public_forecast
 blueprint = Blueprint("feeds", __name__, url_prefix="/feeds", template_folder="templates")
 
 LIST_ENDPOINTS = {
-    "forecast": ".list_feeds",
-    "reports": ".list_feeds",
+    "forecast": "console.feeds.list_feeds",
+    "reports": "console.feeds.list_feeds",
     "station": "console.stations.show_stations",
     "webcam": "console.webcams.show_webcams",
 }
