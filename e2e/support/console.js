@@ -34,6 +34,11 @@ export async function openSecondConsole(browser, path, login = LOGINS.editor) {
   return page;
 }
 
+/** Waits until the API's response cache has let a publication through. */
+export async function waitForApiText(page, path, text) {
+  await expect.poll(async () => (await page.request.get(API_URL + path)).text()).toContain(text);
+}
+
 /**
  * Captures one page in both languages at desktop and phone width, as
  * screenshots/<language>/console-<name>-<width>.png. `target` is a path under /console/, or a

@@ -1,5 +1,7 @@
 """Form fields and validators that several packages use."""
 
+import hashlib
+import json
 import os
 import re
 import unicodedata
@@ -12,7 +14,14 @@ from typing import Any
 from flask_babel import format_decimal, gettext
 from flask_wtf.file import FileField, MultipleFileField
 from werkzeug.datastructures import FileStorage
-from wtforms import DateTimeLocalField, Field, SelectMultipleField, StringField, ValidationError
+from wtforms import (
+    DateTimeLocalField,
+    Field,
+    HiddenField,
+    SelectMultipleField,
+    StringField,
+    ValidationError,
+)
 from wtforms.form import BaseForm
 from wtforms.widgets import TextArea, TextInput
 
@@ -125,6 +134,31 @@ class CellsField(SelectMultipleField):
 
     def process_data(self, value: Sequence[str] | None) -> None:
         self.data = list(value or [])
+
+
+class VersionField(HiddenField):
+    """Refuses a save, once, if the record changed after the form was opened.
+
+    Its initial value is any JSON-serializable state of the record.
+    """
+
+    def process_data(self, value: object) -> None:
+        self.current_version = hashlib.sha256(
+            json.dumps(value, sort_keys=True).encode()
+        ).hexdigest()
+        self.data = self.current_version
+
+    def _value(self) -> str:
+        return self.current_version
+
+    def pre_validate(self, form: BaseForm) -> None:
+        if self.data != self.current_version:
+            raise ValidationError(
+                gettext(
+                    "Someone else saved this page after you opened it. What you typed is still "
+                    "below. Saving again replaces their version."
+                )
+            )
 
 
 class UploadField(FileField):

@@ -8,6 +8,7 @@ from flask import render_template
 from flask_wtf import FlaskForm
 from wtforms import Field
 
+from neve.console.fields import VersionField
 from neve.console.i18n import translate_error
 from neve.errors import InputError
 from neve.extensions import db
@@ -35,5 +36,8 @@ class ConsoleForm(FlaskForm):
 
 
 def render_form(template_name: str, form: ConsoleForm, **context: Any) -> tuple[str, int]:
-    """Render a page with `form`, with status 422 if the form was rejected."""
-    return render_template(template_name, form=form, **context), 422 if form.errors else 200
+    """Render a page with `form`, with status 409 or 422 if the form was rejected."""
+    page = render_template(template_name, form=form, **context)
+    if any(isinstance(field, VersionField) and field.errors for field in form):
+        return page, 409
+    return page, 422 if form.errors else 200

@@ -7,7 +7,7 @@ from flask import Flask, Request, Response, current_app, request
 from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
 from flask_login import current_user
 from flask_wtf.csrf import CSRFError, validate_csrf
-from werkzeug.exceptions import Forbidden, Unauthorized
+from werkzeug.exceptions import Forbidden, NotFound, Unauthorized
 from wtforms import ValidationError
 
 from neve.console.config import URL_PREFIX
@@ -63,6 +63,9 @@ def check_request() -> None:
     """Enforce the login, the size limit and the CSRF token, in that order."""
     if request.endpoint == STATIC_ENDPOINT:
         return
+    # PostgreSQL rejects a null character in any query parameter.
+    if "\0" in request.path:
+        raise NotFound
     view = current_app.view_functions[str(request.endpoint)]
     request.max_form_memory_size = request.max_content_length = MAX_FORM_TEXT_BYTES
     if current_user.is_authenticated:

@@ -22,6 +22,7 @@ from neve.console.security import (
 )
 from neve.editors.setup import init_accounts
 from neve.errors import InputError
+from neve.mountain_range.views import redirect_until_range_exists
 
 
 def init_console(
@@ -54,6 +55,7 @@ def _create_blueprint(blueprints: Iterable[Blueprint]) -> Blueprint:
         static_url_path="/static",
     )
     console.before_request(check_request)
+    console.before_request(redirect_until_range_exists)
     console.after_request(add_security_headers)
     console.register_error_handler(InputError, handle_input_error)
     for blueprint in blueprints:

@@ -4,7 +4,7 @@ import click
 
 from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
 from neve.mountain_range.importer import parse_range_settings
-from neve.mountain_range.service import save_range
+from neve.mountain_range.settings import replace_settings
 
 cli = CommandGroup("range", help="Manage the range's settings.")
 
@@ -19,5 +19,5 @@ def import_range(path: Path, dry_run: bool) -> None:
         print_json(settings)
         return
     with open_transaction():
-        save_range(settings)
+        replace_settings(settings)
     click.echo(f"Imported the settings of {settings['name']}.")

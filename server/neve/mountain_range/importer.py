@@ -10,5 +10,5 @@ def parse_range_settings(content: bytes) -> JsonObject:
     try:
         document = json.loads(content)
     except ValueError as error:
-        raise InputError(f"The file is not valid JSON: {error}.") from error
+        raise InputError("The file is not valid JSON: %(cause)s.", cause=error) from error
     return load_input(RangeSettingsSchema(), document)

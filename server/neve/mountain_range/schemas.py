@@ -1,8 +1,10 @@
+import re
+from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
 from marshmallow import Schema, ValidationError, fields, validate, validates, validates_schema
-from shapely import is_valid_reason
+from shapely import box, is_valid_reason
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
@@ -11,21 +13,48 @@ from neve.database import JsonObject
 from neve.maps.schemas import RangeMapSchema
 
 
+@cache
+def list_time_zones() -> list[str]:
+    # The system lists these two files, which are not zones and which phones do not know.
+    return sorted(available_timezones() - {"Factory", "localtime"})
+
+
+class PhoneNumber(fields.String):
+    """Replaces the typographic spaces and dashes of a number pasted from a web page."""
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> str:
+        text = super()._deserialize(*args, **kwargs)
+        return re.sub("[\u2010-\u2015\u2212]", "-", " ".join(text.split()))
+
+
+def _require_either_language(values: JsonObject, name: str) -> None:
+    if not (values[f"{name}_fr"].strip() or values[f"{name}_en"].strip()):
+        raise ValidationError(f"Expected text in {name}_fr or {name}_en.", f"{name}_fr")
+
+
 class EmergencyContactSchema(Schema):
     name_fr = fields.String(required=True)
     name_en = fields.String(required=True)
-    phone = fields.String(
+    phone = PhoneNumber(
         required=True,
         validate=validate.Regexp(
             r"^\+?[0-9(][0-9 ().-]+$", error="Expected a telephone number, got {input!r}."
         ),
     )
 
+    @validates_schema
+    def validate_name(self, contact: JsonObject, **_: Any) -> None:
+        _require_either_language(contact, "name")
+
 
 class AttributionSchema(Schema):
     text_fr = fields.String(required=True)
     text_en = fields.String(required=True)
     url = fields.Url(load_default=None, schemes={"http", "https"})
+
+    @validates_schema
+    def validate_text(self, attribution: JsonObject, **_: Any) -> None:
+        _require_either_language(attribution, "text")
 
 
 class RangeSettingsSchema(Schema):
@@ -48,7 +77,7 @@ class RangeSettingsSchema(Schema):
 
     @validates("time_zone")
     def validate_time_zone(self, time_zone: str, **_: Any) -> None:
-        if time_zone not in available_timezones():
+        if time_zone not in list_time_zones():
             raise ValidationError(f"Expected an IANA time zone name, got {time_zone!r}.")
 
     @validates("bounds")
@@ -72,6 +101,12 @@ class RangeSettingsSchema(Schema):
     def validate_band_order(self, settings: JsonObject, **_: Any) -> None:
         if settings["alpine_elevation_m"] <= settings["treeline_elevation_m"]:
             raise ValidationError("Must be above treeline_elevation_m.", "alpine_elevation_m")
+
+    @validates_schema
+    def validate_area_position(self, settings: JsonObject, **_: Any) -> None:
+        area = settings["forecast_area"]
+        if area and not shape(area).intersects(box(*settings["bounds"])):
+            raise ValidationError("Must overlap bounds.", "forecast_area")
 
 
 class RangeSchema(RangeSettingsSchema):

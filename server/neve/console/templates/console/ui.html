@@ -127,7 +127,9 @@
     {%- if form | selectattr("max_bytes", "defined") | list %} enctype="multipart/form-data"{% endif %}
     {{- attributes(dict(kwargs, data_warn_unsaved=warn_unsaved, data_unsaved=warn_unsaved and form.is_submitted())) }}>
     {{ csrf_input() }}
-    {% for message in form.form_errors %}
+    {% set version = form | selectattr("type", "eq", "VersionField") | first %}
+    {{ version() if version }}
+    {% for message in form.form_errors + (version.errors | list if version else []) %}
       {{ notice(message, "error") }}
     {% else %}
       {{ notice(_("Nothing was saved. Correct the marked fields."), "error") if form.errors }}
@@ -169,6 +171,9 @@
       {% if field.max_bytes is defined %}
         {{ control(field, accept="." ~ field.extensions | join(",."), data_max_bytes=field.max_bytes, data_size_error=field.format_size_error("{name}"), **kwargs) }}
         <p class="hint">{{ _("%(types)s, up to %(size)s per file.", types=field.extensions | join(", ") | upper, size=field.max_bytes | format_size) }}</p>
+        {% if field.data and not field.errors and request.method == "POST" %}
+          {{ notice(_("Choose the file again: a browser cannot keep it.")) }}
+        {% endif %}
       {% elif unit %}
         <div class="input-with-unit">{{ control(field, **kwargs) }}<span>{{ unit }}</span></div>
       {% else %}
