@@ -1,10 +1,20 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { type } from 'superstruct';
+import { nullable, string, type } from 'superstruct';
 
-export const guideProgressSchema = type({});
+export const guideProgressSchema = type({ lastPageId: nullable(string()) });
 
 export const guideProgressSlice = createSlice({
   name: 'guideProgress',
-  initialState: {},
-  reducers: {},
+  initialState: { lastPageId: null },
+  reducers: {
+    setLastPageId(progress, action) {
+      progress.lastPageId = action.payload;
+    },
+  },
+  selectors: {
+    selectLastPageId: (progress) => progress.lastPageId,
+  },
 });
+
+export const { setLastPageId } = guideProgressSlice.actions;
+export const { selectLastPageId } = guideProgressSlice.selectors;

@@ -16,9 +16,15 @@ const selectRetryKey = (state) => (selectIsOnline(state) ? selectNowMs(state) : 
 
 /**
  * An image of the API, read from the phone if a downloaded sector holds it. `url` is
- * `/files/{key}`; any other value gives the placeholder. Other props go to expo-image.
+ * `/files/{key}`; any other value, or an error, gives `fallback`. Other props go to expo-image.
  */
-export default function StoredImage({ url, style, onError, ...imageProps }) {
+export default function StoredImage({
+  url,
+  style,
+  fallback = <ImagePlaceholder style={style} />,
+  onError,
+  ...imageProps
+}) {
   const { api, files } = useServices();
   const dispatch = useDispatch();
   const key = getFileKey(url);
@@ -28,12 +34,10 @@ export default function StoredImage({ url, style, onError, ...imageProps }) {
   const [failedAttempt, setFailedAttempt] = useState(null);
 
   if (!areDownloadsRestored) return <View style={[styles.pending, style]} />;
-  if (key === null) return <ImagePlaceholder style={style} />;
+  if (key === null) return fallback;
 
   const uri = isStored ? files.getUri(getStoredPath(key)) : api.resolveUrl(url);
-  if (failedAttempt?.uri === uri && failedAttempt.retryKey === retryKey) {
-    return <ImagePlaceholder style={style} />;
-  }
+  if (failedAttempt?.uri === uri && failedAttempt.retryKey === retryKey) return fallback;
 
   function handleError(event) {
     setFailedAttempt({ uri, retryKey });
