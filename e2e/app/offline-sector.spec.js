@@ -49,7 +49,7 @@ test('a downloaded sector works after a restart in airplane mode', async ({ page
     const mapFrame = await getMapFrame(page);
     for (const camera of CAMERAS_IN_SECTOR) {
       await moveMap(mapFrame, camera);
-      for (const layerId of ['contour', 'ates-fill', 'route']) {
+      for (const layerId of ['contour', 'ates-zone', 'route-descent']) {
         await expect.poll(() => listRenderedFeatures(mapFrame, layerId), layerId).not.toEqual([]);
       }
       expect(await listRenderedFeatures(mapFrame, 'missing-tile')).toEqual([]);

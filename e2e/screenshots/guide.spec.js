@@ -1,4 +1,5 @@
 import { API_URL } from '../support/addresses';
+import { captureResourceStates } from '../support/resourceStates';
 import { captureState } from '../support/screenshots';
 
 function capturePath(name, path, textKey, options) {
@@ -45,4 +46,11 @@ captureState('guide-cached', async ({ page, t, openScreen }) => {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await openScreen({ path: 'guide', switchValues: { isOffline: true } });
   await page.getByText(t('guide.continueReading')).waitFor();
+});
+
+captureResourceStates('guide', {
+  path: 'guide',
+  apiPath: '/guide',
+  emptyBody: { chapters: [], pages: [] },
+  emptyTitleKey: 'guide.empty.title',
 });

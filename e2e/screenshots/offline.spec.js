@@ -1,5 +1,6 @@
 import { API_URL } from '../support/addresses';
 import { setSwitchValues } from '../support/app';
+import { captureResourceStates } from '../support/resourceStates';
 import { captureState } from '../support/screenshots';
 
 const PATH = 'offline-maps';
@@ -114,4 +115,11 @@ captureState('offline-maps-delete', async (context) => {
   await saveSectors(context, ['Collines du Suroît']);
   await context.page.reload();
   await pressAction(context, 'delete', 'Collines du Suroît');
+});
+
+captureResourceStates('offline-maps', {
+  path: PATH,
+  apiPath: '/sectors',
+  emptyBody: { sectors: [] },
+  emptyTitleKey: 'offline.empty.title',
 });

@@ -29,6 +29,8 @@ async function startControlledDownload() {
       jest.advanceTimersByTime(FRAME_DURATION_MS);
     });
   await deliverChunk(200_000);
+  // The navigators render once more after their own timers.
+  await flushUpdates(() => jest.advanceTimersByTime(1000));
   jest.clearAllMocks();
   return deliverChunk;
 }
