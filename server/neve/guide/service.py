@@ -73,7 +73,7 @@ def create_page(
 def update_page(page: GuidePage, content: PageContent) -> None:
     """Replace the text of `page`. Its photos become those that the bodies show."""
     validate_page_content(content)
-    page.photos = _require_photos(
+    page.photos = require_photos(
         list_image_targets(content.body_fr) + list_image_targets(content.body_en)
     )
     page.title_fr = content.title_fr
@@ -99,7 +99,7 @@ def delete_page(page: GuidePage) -> None:
     _renumber_pages(pages)
 
 
-def _require_photos(urls: list[str]) -> list[Photo]:
+def require_photos(urls: list[str]) -> list[Photo]:
     """Refuse any other target than a stored photo, so that phones contact no other host."""
     keys = [url.rpartition("/")[2] for url in urls]
     photos = list(db.session.scalars(select(Photo).where(Photo.key.in_(keys))))
