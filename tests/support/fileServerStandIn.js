@@ -1,4 +1,3 @@
-const CHUNK_SIZE_BYTES = 1000;
 const PORTAL_PAGE = new TextEncoder().encode('<html>Sign in to use this network</html>');
 
 function waitForAbort(signal) {
@@ -25,7 +24,7 @@ export const FILE_FAULTS = {
   disconnection: (answer) => ({ ...answer, body: answer.body.slice(0, 1000), ending: 'reset' }),
 };
 
-function createResponse({ status, body, contentRange, ending = 'close' }, signal) {
+function createResponse({ status, body, contentRange, ending = 'close' }, signal, chunkSizeBytes) {
   const headers = new Map([
     ['Content-Length', String(body.length)],
     ['Content-Range', contentRange ?? null],
@@ -34,7 +33,7 @@ function createResponse({ status, body, contentRange, ending = 'close' }, signal
   async function read() {
     if (signal.aborted) return waitForAbort(signal);
     if (position < body.length) {
-      const value = body.subarray(position, position + CHUNK_SIZE_BYTES);
+      const value = body.subarray(position, position + chunkSizeBytes);
       position += value.length;
       return { done: false, value };
     }
@@ -48,7 +47,7 @@ function createResponse({ status, body, contentRange, ending = 'close' }, signal
  * A `fetch` that answers range requests like `/files/{key}`. `contents` maps a key to its bytes.
  * Set `selectFault` to a function from a request to a key of FILE_FAULTS or undefined.
  */
-export function createFileServerStandIn() {
+export function createFileServerStandIn(chunkSizeBytes = 1000) {
   const fileServer = { contents: new Map(), requests: [], selectFault: () => undefined, fetch };
 
   async function fetch(url, { headers, signal }) {
@@ -59,12 +58,12 @@ export function createFileServerStandIn() {
     fileServer.requests.push(request);
 
     const content = fileServer.contents.get(key);
-    if (!content) return createResponse(FILE_FAULTS.notFound(), signal);
+    if (!content) return createResponse(FILE_FAULTS.notFound(), signal, chunkSizeBytes);
     const body = content.subarray(first, last + 1);
     const contentRange = `bytes ${first}-${first + body.length - 1}/${content.length}`;
     const answer = { status: 206, body, contentRange };
     const applyFault = FILE_FAULTS[fileServer.selectFault(request)];
-    return createResponse(applyFault?.(answer, content) ?? answer, signal);
+    return createResponse(applyFault?.(answer, content) ?? answer, signal, chunkSizeBytes);
   }
 
   return fileServer;
