@@ -1,0 +1,21 @@
+.chapters {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 460px), 1fr));
+  gap: var(--gap);
+}
+
+.chapters > .card {
+  scroll-margin-top: var(--gap);
+}
+
+.icon-buttons {
+  display: flex;
+  flex: none;
+}
+
+.thumbnail.text-thumbnail {
+  display: grid;
+  place-items: center;
+  background: var(--color-accent-background);
+  color: var(--color-accent);
+}
