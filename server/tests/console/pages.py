@@ -17,7 +17,8 @@ def list_texts(response, selector):
 
 def list_errors(response):
     """Return the messages beside fields, or else those above the form."""
-    return list_texts(response, "main .field-error") or list_texts(response, ".notice-error")
+    field_errors = list_texts(response, "main .field-error:not(:empty)")
+    return field_errors or list_texts(response, ".notice-error:not([hidden])")
 
 
 def get_field_value(response, name):
