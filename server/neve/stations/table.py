@@ -13,7 +13,7 @@ from neve.stations.timestamps import split_timestamp
 
 MAX_FILE_BYTES = 20_000_000
 MAX_HEADER_LINE_COUNT = 50
-MAX_JSON_KEY_COUNT = 200
+MAX_CELL_COUNT = 5_000_000
 DELIMITERS = ",;\t|"
 TIME_NAME_PATTERN = re.compile(
     r"\w*(timestamp|date_?time|date_(et_)?heure)\w*|(date|time|heure|horodatage)(_utc|_local)?"
@@ -68,14 +68,22 @@ def _find_time_indexes(names: list[str], time_name: str | None) -> list[int]:
     return [index for index, is_match in enumerate(is_time) if is_match]
 
 
+def _check_cell_count(cell_count: int) -> None:
+    # Short rows are padded, so the file's size alone does not bound the table's.
+    if cell_count > MAX_CELL_COUNT:
+        limit = MAX_CELL_COUNT // 1_000_000
+        raise InputError("The file has more than %(limit)s million cells.", limit=limit)
+
+
 def _read_json_table(content: bytes, time_name: str | None) -> Table:
     document = parse_json(content)
     items = document if isinstance(document, list) else []
     records = {number: item for number, item in enumerate(items, 1) if isinstance(item, dict)}
     names = list(dict.fromkeys(name for record in records.values() for name in record))
     time_indexes = _find_time_indexes(names, time_name)
-    if not time_indexes or len(names) > MAX_JSON_KEY_COUNT:
+    if not time_indexes:
         raise InputError("The JSON content holds no array of dated measurements.")
+    _check_cell_count(len(names) * len(records))
     rows = [
         Row(number, [str(record.get(name, "")) for name in names])
         for number, record in records.items()
@@ -87,6 +95,7 @@ def _read_delimited_table(text: str, time_name: str | None) -> Table:
     lines = text.splitlines()
     delimiter, header = _find_header(lines[:MAX_HEADER_LINE_COUNT], time_name)
     names = header.cells
+    _check_cell_count(len(names) * len(lines))
     time_indexes = _find_time_indexes(names, time_name)
     time_index = time_indexes[0]
     body = [row for row in _split_lines(lines, delimiter) if row.line_number > header.line_number]
@@ -119,10 +128,11 @@ def _find_header(lines: list[str], time_name: str | None) -> tuple[str, Row]:
     candidates = [
         (delimiter, row)
         for delimiter in DELIMITERS
+        if any(delimiter in line for line in lines)
         for row in _split_lines(lines, delimiter)
         if len(row.cells) > 1
-        and _find_time_indexes(row.cells, time_name)
         and not any(split_timestamp(cell) for cell in row.cells)
+        and _find_time_indexes(row.cells, time_name)
     ]
     if not candidates:
         raise InputError(

@@ -16,7 +16,8 @@ MIN_YEAR = 1970
 MAX_YEAR = 2200
 
 TIMESTAMP_PATTERN = re.compile(
-    r"(?P<date>\d{8}|\w{1,9}[-/. ]+\w{1,9}[-/., ]+\d{1,4})(?:[T, ]+(?P<clock>\d\d? ?[:h].*))?",
+    r"(?P<date>\d{8}|(?:\d{1,4}[-/. ]+\w{1,9}|\w{3,9}[-/. ]+\d\d?)[-/., ]+\d{1,4})"
+    r"(?:[T, ]+(?P<clock>\d\d? ?[:h].*))?",
     re.IGNORECASE,
 )
 CLOCK_PATTERN = re.compile(

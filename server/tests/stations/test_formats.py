@@ -97,6 +97,12 @@ def test_row_that_is_still_being_uploaded_is_skipped():
     assert parse_station_file(content, EASTERN).readings == EXPECTED_READINGS
 
 
+def test_numbered_column_name_is_not_taken_for_a_date():
+    readings = parse_lines("time,Temp,Soil Temp 1", "2027-01-12 12:00,-7.5,2")
+
+    assert readings[0].temp_c == -7.5
+
+
 def test_repeated_row_is_read_once():
     assert parse_lines(*TOA5_LINES, TOA5_LINES[4], utc_offset_hours=-5) == EXPECTED_READINGS
 
@@ -107,6 +113,7 @@ def test_repeated_row_is_read_once():
         ([], "The file is empty."),
         (["<html>Not found</html>"], "No header row names the time column"),
         (TOA5_LINES[:2], "The file has no data row"),
+        (["time,temp" + "," * 2500, *["1"] * 2500], "more than 5 million cells"),
         (["[]"], "The JSON content holds no array of dated measurements."),
         (['[{"a": 1},]'], "The content is not valid JSON."),
         (["time,T1", "2027-01-12 12:00,1"], "Choose among: time, T1."),

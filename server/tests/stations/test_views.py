@@ -42,9 +42,9 @@ def test_list_distinguishes_zero_from_a_missing_value(console_client):
 def test_test_action_shows_each_column_unit_and_latest_value(console_client, form_data):
     response = console_client.post("/console/stations/new", data=form_data | {"action": "test"})
 
-    assert list_texts(response, "#columns-read tbody tr")[:3] == [
-        "Temperature Temp °C −7.5 °C",
-        "Wind Anemo m/s 36 km/h",
+    assert list_texts(response, "#columns-read li")[:3] == [
+        "Temperature Column Temp, read in °C −7.5 °C",
+        "Wind Column Anemo, read in m/s 36 km/h",
         "Gusts No column found –",
     ]
 

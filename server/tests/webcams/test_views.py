@@ -149,7 +149,7 @@ def test_read_now_polls_without_a_worker(console_client, form_data):
         f"/console/feeds/sources/{webcam.id}/poll", follow_redirects=True
     )
 
-    assert list_texts(response, "#webcams .chip") == ["Up to date"]
+    assert list_texts(response, "#webcams .chip") == ["Working"]
 
 
 def test_read_now_reports_a_failure(console_client, serve_content):

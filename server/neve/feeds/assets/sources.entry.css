@@ -27,8 +27,7 @@
   margin-top: auto;
 }
 
-.source-layout .hint,
-.column-name {
+.source-layout .hint {
   overflow-wrap: anywhere;
 }
 
@@ -60,14 +59,36 @@
   width: 34%;
 }
 
-.list > .report {
-  align-items: start;
+.report .inline-form {
+  margin-left: auto;
 }
 
 .report .thumbnail {
   display: block;
 }
 
-.report .row:has(*) {
+.report .row {
   margin-top: 8px;
+}
+
+@media (width < 560px) {
+  .column-table tr {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 8px;
+  }
+
+  .table.column-table tr > :is(th, td) {
+    width: auto;
+    padding-inline: 0;
+  }
+
+  .column-table thead th:first-child {
+    display: none;
+  }
+
+  .column-table tbody th {
+    grid-column: 1 / -1;
+    padding-bottom: 0;
+  }
 }

@@ -41,12 +41,12 @@
             {% for photo in report.photos %}
               <a href="{{ url_for('files_api.get_file', key=photo.key) }}" target="_blank"><img class="thumbnail" src="{{ url_for('files_api.get_file', key=photo.thumbnail_key) }}" alt="{{ _('Photo %(number)s', number=loop.index) }}"></a>
             {% endfor %}
+            {% if report.is_hidden %}
+              {{ ui.post_button(_("Show"), url_for("console.reports.restore_report", report_id=report.id), icon="eye") }}
+            {% else %}
+              {{ ui.post_button(_("Hide"), url_for("console.reports.hide_report", report_id=report.id), icon="eye-slash") }}
+            {% endif %}
           {% endcall %}
-          {% if report.is_hidden %}
-            {{ ui.post_button(_("Show"), url_for("console.reports.restore_report", report_id=report.id)) }}
-          {% else %}
-            {{ ui.post_button(_("Hide"), url_for("console.reports.hide_report", report_id=report.id)) }}
-          {% endif %}
         </li>
       {% else %}
         <li class="muted">{{ _("No report from inside the range in the last 14 days.") }}</li>

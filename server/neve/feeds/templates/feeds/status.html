@@ -5,7 +5,7 @@
 {% macro state_chip(source) -%}
   {% set label, tone, icon = {
     "pending": (_("Not read yet"), "neutral", "hourglass-half"),
-    "ok": (_("Up to date"), "accent", "check"),
+    "ok": (_("Working"), "accent", "check"),
     "stale": (_("Old data"), "alert", "clock"),
     "failing": (_("Failing"), "alert", "circle-exclamation"),
     "overdue": (_("Not being read"), "alert", "pause"),

@@ -9,27 +9,19 @@
     {% if form.preview.skipped_row_count %}· {{ _("Unreadable rows skipped: %(count)s", count=form.preview.skipped_row_count) }}{% endif %}
   </p>
 </div>
-<div class="table-scroll">
-  <table class="table" id="columns-read">
-    <thead>
-      <tr><th>{{ _("Value") }}</th><th>{{ _("Column") }}</th><th>{{ _("Unit") }}</th><th class="numeric">{{ _("Latest") }}</th></tr>
-    </thead>
-    <tbody>
-      {% for key, unit in api_units.items() %}
-        <tr>
-          <th scope="row">{{ form.columns[key].label.text }}</th>
-          {% if key in columns %}
-            <td class="column-name"><code>{{ columns[key].name }}</code></td>
-            <td>{{ columns[key].unit.symbol }}</td>
-          {% else %}
-            <td colspan="2" class="muted">{{ _("No column found") }}</td>
-          {% endif %}
-          <td class="numeric"><strong>{{ readings[-1] | attr(key) | format_number(unit, 1) }}</strong></td>
-        </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-</div>
+<ul class="list" id="columns-read">
+  {% for key, unit in api_units.items() %}
+    <li>
+      <div class="grow">
+        <h3>{{ form.columns[key].label.text }}</h3>
+        <p class="hint">
+          {{ _("Column %(name)s, read in %(unit)s", name=columns[key].name, unit=columns[key].unit.symbol) if key in columns else _("No column found") }}
+        </p>
+      </div>
+      <strong class="nowrap">{{ readings[-1] | attr(key) | format_number(unit, 1) }}</strong>
+    </li>
+  {% endfor %}
+</ul>
 
 {% if readings | length > 1 %}
   <h3>{{ _("Earlier readings") }}</h3>
