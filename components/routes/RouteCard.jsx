@@ -53,19 +53,18 @@ export default memo(function RouteCard({ route }) {
       {!isLargeText && thumbnail}
       <View style={styles.details}>
         <View>
-          <View style={styles.line}>
-            <AppText variant="heading" style={styles.text}>
+          <View style={styles.titleLine}>
+            <AppText variant="heading" style={styles.title}>
               {localizeField(route, 'name')}
             </AppText>
-            {isSaved && <Icon icon={faBookmark} size={13} color="accent" style={styles.icon} />}
+            {isSaved && <Icon icon={faBookmark} size={13} color="accent" />}
+            {isClosed && <Chip variant="dark" icon={faBan} label={t('closures.closed')} />}
           </View>
           <AppText variant="caption" color="textSecondary">
             {isUnlocked ? <RouteFigures route={route} /> : sector?.name}
           </AppText>
         </View>
-        <RouteChips route={route}>
-          {isClosed && <Chip variant="dark" icon={faBan} label={t('closures.closed')} />}
-        </RouteChips>
+        <RouteChips route={route} />
         {isUnlocked && <BulletinLine route={route} />}
       </View>
     </Card>
@@ -100,6 +99,8 @@ const styles = StyleSheet.create({
   card: { padding: 10, flexDirection: 'row', gap: SPACING.gap },
   thumbnail: { width: '28%', maxWidth: 96, minHeight: 84, borderRadius: RADII.thumbnail },
   details: { flex: 1, justifyContent: 'center', gap: 5 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   line: { flexDirection: 'row', gap: 6 },
   icon: { marginTop: 3 },
   text: { flex: 1 },

@@ -11,7 +11,6 @@ import { SPACING } from '../../assets/styles/tokens';
 import { ASPECTS } from '../../domain/cells';
 import { isFilterLocked } from '../../domain/routeFilters';
 import { ATES_CLASSES, DIFFICULTIES, ROUTE_KINDS } from '../../domain/routeTerrain';
-import useResourceData from '../../hooks/useResourceData';
 import { selectHasPremiumAccess } from '../../store/entitlement';
 import AtesSymbol from './AtesSymbol';
 import FilterChip from './FilterChip';
@@ -35,11 +34,11 @@ function getOptionsByField(t, sectors) {
   };
 }
 
-export default function RouteFilterBar({ criteria, resultCount, onChange }) {
+export default function RouteFilterBar({ sectors, criteria, resultCount, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasAccess = useSelector(selectHasPremiumAccess);
-  const optionsByField = getOptionsByField(t, useResourceData('sectors')?.sectors ?? []);
+  const optionsByField = getOptionsByField(t, sectors);
   const [openFieldName, setOpenFieldName] = useState(null);
   const { filters, isSavedOnly } = criteria;
 

@@ -25,7 +25,7 @@ const EMPTY_CRITERIA = { query: '', filters: EMPTY_FILTERS, isSavedOnly: false }
 const renderRoute = ({ item }) => <RouteCard route={item} />;
 
 /** The searchable list. Pull to refresh requests `resourceNames`. */
-export default function RouteList({ routes, resourceNames }) {
+export default function RouteList({ routes, sectors, resourceNames }) {
   const { t } = useTranslation();
   const { localizeField } = useFormat();
   const refreshControlProps = usePullToRefresh(resourceNames);
@@ -63,6 +63,7 @@ export default function RouteList({ routes, resourceNames }) {
             placeholder={t('routes.search', { count: routes.length })}
           />
           <RouteFilterBar
+            sectors={sectors}
             criteria={criteria}
             resultCount={matchingRoutes.length}
             onChange={updateCriteria}

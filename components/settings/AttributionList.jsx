@@ -8,8 +8,6 @@ import Icon from '../ui/Icon';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
 
-const OPENSTREETMAP_LICENSE_URL = 'https://www.openstreetmap.org/copyright';
-
 export default function AttributionList() {
   const { t } = useTranslation();
   const { localizeField } = useFormat();
@@ -24,7 +22,6 @@ export default function AttributionList() {
     })),
     ...(forecast ? [{ text: localizeField(forecast, 'attribution') }] : []),
     { text: t('settings.about.reportsCredit') },
-    { text: t('settings.about.mapCredit'), url: OPENSTREETMAP_LICENSE_URL },
     { text: t('settings.about.softwareCredit') },
   ];
 

@@ -20,8 +20,8 @@ export default function DarkHeroPage({ image, label, title, children }) {
           { minHeight: height * HERO_HEIGHT_RATIO, paddingTop: insets.top + 60 },
         ]}
       >
-        <Image source={image} style={StyleSheet.absoluteFill} />
-        <Gradient startOffset={0.1} endOffset={0.92} />
+        <Image source={image} style={styles.image} />
+        <Gradient startOffset={0.25} endOffset={0.95} />
         <AppText variant="label" color="accentOnDark">
           {label}
         </AppText>
@@ -38,6 +38,8 @@ const styles = StyleSheet.create({
   page: { backgroundColor: COLORS.surfaceDark },
   pageContent: { flexGrow: 1 },
   hero: { paddingHorizontal: 20, paddingBottom: 8, justifyContent: 'flex-end' },
+  // Ends above the gradient's edge, where a fractional height would leave a line of the picture.
+  image: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 2 },
   title: { fontSize: 36, lineHeight: 42 },
   body: { flexGrow: 1, paddingHorizontal: 20, paddingTop: 8, gap: SPACING.gap },
 });

@@ -14,11 +14,12 @@ const RESOURCE_NAMES = ['routes', 'sectors', 'closures', 'bulletin'];
 export default function RoutesScreen() {
   const { t } = useTranslation();
   const routes = useResourceData('routes')?.routes ?? [];
+  const sectors = useResourceData('sectors')?.sectors ?? [];
 
   if (routes.length === 0) {
     return (
       <ResourceScreen title={t('common.tabs.routes')} resourceNames={RESOURCE_NAMES}>
-        <ResourceView resourceName="routes" skeletonHeights={[48, 112, 112, 112, 112]}>
+        <ResourceView resourceName="routes" skeletonHeights={[112, 112, 112, 112, 112]}>
           {() => (
             <MessageState
               icon={faPersonSkiingNordic}
@@ -33,7 +34,7 @@ export default function RoutesScreen() {
   return (
     <Screen title={t('common.tabs.routes')}>
       <SavedAtBanner resourceNames={RESOURCE_NAMES} />
-      <RouteList routes={routes} resourceNames={RESOURCE_NAMES} />
+      <RouteList routes={routes} sectors={sectors} resourceNames={RESOURCE_NAMES} />
     </Screen>
   );
 }
