@@ -1,6 +1,7 @@
 // `npm run dev`: prepares the database, then runs the server, the worker and Metro.
 
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
@@ -21,11 +22,14 @@ const preparation = spawnSync(`${PYTHON} -m dev.server.prepare`, process.argv.sl
 });
 if (preparation.status !== 0) process.exit(1);
 
+const { email, password } = JSON.parse(readFileSync('dev/logins.json', 'utf8')).administrator;
 console.log(`
 App preview        http://localhost:${METRO_PORT}
 Development build  http://${getLanAddress() ?? 'localhost'}:${METRO_PORT}
 API                http://127.0.0.1:${API_PORT}
 Console            http://127.0.0.1:${API_PORT}/console
+Test login         ${email}  ${password}
+Test mail          http://127.0.0.1:${API_PORT}/dev/mail
 `);
 
 const { result } = concurrently(

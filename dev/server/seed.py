@@ -9,21 +9,27 @@ from dev.server.seeds.routes import seed_routes
 from dev.server.seeds.terrain import seed_terrain
 from neve.extensions import db
 from neve.mountain_range.importer import parse_range_settings
-from neve.mountain_range.service import find_range, require_range, save_range
+from neve.mountain_range.service import find_range, save_range
+
+SAMPLE_SETTINGS = parse_range_settings((SAMPLE_RANGE_DIRECTORY / "range.json").read_bytes())
+
+
+def is_sample_range() -> bool:
+    """A database that holds another range must never receive an invented bulletin."""
+    mountain_range = find_range()
+    return mountain_range is not None and mountain_range.name == SAMPLE_SETTINGS["name"]
 
 
 def seed_database() -> None:
     """Seed an empty database, then renew the sample range's dated content."""
-    settings = parse_range_settings((SAMPLE_RANGE_DIRECTORY / "range.json").read_bytes())
     seed_editors()
     if find_range() is None:
-        save_range(settings)
+        save_range(SAMPLE_SETTINGS)
         seed_terrain()
         seed_routes()
         seed_guide()
         seed_feeds()
-    # A database that holds another range must never receive an invented bulletin.
-    if require_range().name == settings["name"]:
+    if is_sample_range():
         seed_current_publications()
         refresh_feeds()
     db.session.commit()
