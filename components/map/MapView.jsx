@@ -4,12 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { MAP_COLORS } from '../../assets/styles/tokens';
 import { createBlockReader } from '../../domain/mapArchives';
 import { MapChannelContext } from '../../hooks/useMapChannel';
 import useMapRecovery from '../../hooks/useMapRecovery';
 import useServices from '../../hooks/useServices';
+import { setIs3d } from '../../store/mapPreferences';
 import Button from '../ui/Button';
 import FocusedStatusBar from '../ui/FocusedStatusBar';
 import MessageState from '../ui/MessageState';
@@ -19,6 +21,7 @@ import MapPage from './MapPage';
 /** Keeps a map page running under `children`, which reach it through the hooks of useMapChannel. */
 export default function MapView({ source, children }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { fileClient } = useServices();
   const { pageNumber, isRetryLimitReached, reportFailure, resetFailures } = useMapRecovery();
@@ -26,6 +29,12 @@ export default function MapView({ source, children }) {
   const [readRemoteBytes] = useState(() => createBlockReader(fileClient.fetchRange));
   const [channel, setChannel] = useState(null);
   const [isSupported, setIsSupported] = useState(true);
+
+  // The 3D surface needs the most memory, and its switch is out of reach while there is no map.
+  function retryWithout3d() {
+    dispatch(setIs3d(false));
+    resetFailures();
+  }
 
   if (!isSupported) {
     return (
@@ -35,7 +44,13 @@ export default function MapView({ source, children }) {
           title={t('map.unsupported.title')}
           message={t(Platform.OS === 'ios' ? 'map.unsupported.ios' : 'map.unsupported.android')}
         >
-          <Button title={t('map.browseRoutes')} onPress={() => navigation.navigate('Routes')} />
+          {/* A WebView also withholds WebGL for a while after a GPU crash. */}
+          <Button title={t('common.retry')} onPress={() => setIsSupported(true)} />
+          <Button
+            variant="text"
+            title={t('map.browseRoutes')}
+            onPress={() => navigation.navigate('Routes')}
+          />
         </MessageState>
       </MapFallback>
     );
@@ -44,7 +59,7 @@ export default function MapView({ source, children }) {
     return (
       <MapFallback>
         <MessageState icon={faMap} title={t('map.failed.title')} message={t('map.failed.message')}>
-          <Button title={t('common.retry')} onPress={resetFailures} />
+          <Button title={t('common.retry')} onPress={retryWithout3d} />
         </MessageState>
       </MapFallback>
     );
