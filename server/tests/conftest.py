@@ -9,7 +9,7 @@ from neve.extensions import db
 from tests.mountain_range.builders import create_range
 from tests.support.databases import create_temporary_database
 
-pytest_plugins = ["tests.console.fixtures", "tests.feeds.fixtures"]
+pytest_plugins = ["tests.console.fixtures", "tests.feeds.fixtures", "tests.maps.fixtures"]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")

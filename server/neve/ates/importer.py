@@ -6,7 +6,7 @@ from typing import NamedTuple
 from shapely import Polygon
 from slugify import slugify
 
-from neve.ates.models import ATES_RATINGS
+from neve.ates.models import ATES_RATINGS, AtesZone
 from neve.errors import InputError
 from neve.geodata.features import Feature
 from neve.geodata.reader import read_features
@@ -53,7 +53,7 @@ def parse_zones(content: bytes, file_name: str) -> list[RatedPolygon]:
     ]
 
 
-def count_ratings(zones: Iterable[RatedPolygon]) -> dict[str, int]:
+def count_ratings(zones: Iterable[RatedPolygon | AtesZone]) -> dict[str, int]:
     ratings = [zone.rating for zone in zones]
     return {rating: ratings.count(rating) for rating in ATES_RATINGS}
 

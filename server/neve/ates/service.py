@@ -4,7 +4,7 @@ from collections.abc import Sequence
 import shapely
 from shapely.geometry import shape
 from slugify import slugify
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, text
 from sqlalchemy.orm import selectinload
 
 from neve.ates.importer import RatedPolygon
@@ -66,6 +66,7 @@ def build_area(name: str, rated_polygons: Sequence[RatedPolygon]) -> AtesArea:
 
 def import_area(name: str, rated_polygons: Sequence[RatedPolygon]) -> AtesArea:
     """Replace the zones of the area called `name`, ignoring case and accents, and no others."""
+    db.session.execute(text("LOCK TABLE ates_areas IN EXCLUSIVE MODE"))
     area = build_area(name, rated_polygons)
     db.session.execute(delete(AtesZone).where(AtesZone.area_id == area.id))
     db.session.execute(delete(AtesArea).where(AtesArea.id == area.id))

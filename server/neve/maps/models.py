@@ -58,6 +58,6 @@ class MapBuild(Model):
     osm_key: Mapped[str | None] = mapped_column(ForeignKey("stored_files.key"))
     progress_pct: Mapped[int] = mapped_column(default=0)
     attempt_count: Mapped[int] = mapped_column(default=0)
-    error_message: Mapped[str] = mapped_column(default="")
-    language: Mapped[str]
+    error_fr: Mapped[str] = mapped_column(default="")
+    error_en: Mapped[str] = mapped_column(default="")
     requested_at: Mapped[datetime]

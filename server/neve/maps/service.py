@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 from sqlalchemy import func, select
+from werkzeug.utils import secure_filename
 
 from neve.database import JsonObject
 from neve.errors import InputError
@@ -42,10 +43,10 @@ def load_base_features(osm_key: str | None, bounds: Bounds) -> FeatureIndex:
 
 
 @contextmanager
-def create_local_copy(key: str, file_name: str | None = None) -> Iterator[Path]:
+def create_local_copy(key: str, name_prefix: str = "") -> Iterator[Path]:
     """Copy a stored file to a temporary path, for the libraries that read only paths."""
     with tempfile.TemporaryDirectory() as directory:
-        path = Path(directory, file_name or key)
+        path = Path(directory, secure_filename(f"{name_prefix}.{key}"))
         copy_stored_file(key, path)
         yield path
 

@@ -89,11 +89,15 @@ def _find_zipped_model(path: Path) -> str:
             "The ZIP file holds %(count)s elevation models; expected one .tif or .hgt file.",
             count=len(members),
         )
-    if members[0].file_size > MAX_UNPACKED_SIZE_MB * 10**6:
+    _validate_unpacked_size(members[0].file_size)
+    return members[0].filename
+
+
+def _validate_unpacked_size(size_bytes: int) -> None:
+    if size_bytes > MAX_UNPACKED_SIZE_MB * 10**6:
         raise InputError(
             "The elevation model unpacks to more than %(limit)s MB.", limit=MAX_UNPACKED_SIZE_MB
         )
-    return members[0].filename
 
 
 def _validate_source(source: DatasetReader) -> None:
@@ -173,6 +177,7 @@ def _write_model(
 ) -> None:
     factor = max(1, round(MIN_CELL_SIZE_M / georeference.cell_size_m))
     window = _find_window(source, georeference, bounds, MARGIN_CELL_COUNT * factor)
+    _validate_unpacked_size(window.width * window.height * np.dtype(source.dtypes[0]).itemsize)
     metres_per_unit = _get_metres_per_unit(source)
     no_data_error = InputError(
         "The elevation model has no data inside %(bounds)s.", bounds=format_bounds(bounds)
@@ -180,6 +185,8 @@ def _write_model(
     if min(window.width, window.height) < factor:
         raise no_data_error
 
+    # Each block is read from `factor` squared times as many cells, which must fit in memory.
+    block_size = 256 if factor <= 10 else 16
     has_data = False
     with rasterio.open(
         output_path,
@@ -193,6 +200,8 @@ def _write_model(
         crs=source.crs,
         transform=source.window_transform(window) @ Affine.scale(factor),
         tiled=True,
+        blockxsize=block_size,
+        blockysize=block_size,
         compress="zstd",
         predictor=3,
     ) as output:

@@ -35,8 +35,7 @@ def render_elevation_tile(model: ElevationModel, bounds: Bounds, tile: Tile) -> 
 def render_slope_tile(model: ElevationModel, bounds: Bounds, tile: Tile) -> bytes:
     rows, columns = find_pixel_axes(tile, SLOPE_TILE_SIZE, bounds)
     slopes = model.sample_slope(model.find_grid_cells(rows.centres, columns.centres))
-    indexes = np.sum([slopes >= limit for limit in SLOPE_COLORS], axis=0, dtype=np.uint8)
-    indexes[np.isnan(slopes)] = NO_DATA_INDEX
+    indexes = np.where(np.isnan(slopes), NO_DATA_INDEX, np.digitize(slopes, list(SLOPE_COLORS)))
     indexes = np.pad(indexes, (rows.padding, columns.padding), constant_values=NO_DATA_INDEX)
     return _encode_webp(SLOPE_PALETTE.take(indexes, axis=0))
 

@@ -42,8 +42,8 @@ def upgrade() -> None:
         create_key_column("osm_key", nullable=True),
         sa.Column("progress_pct", sa.Integer(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("error_message", sa.Text(), nullable=False),
-        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("error_fr", sa.Text(), nullable=False),
+        sa.Column("error_en", sa.Text(), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
