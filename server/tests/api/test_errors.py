@@ -1,6 +1,8 @@
 import pytest
 
 from neve.app import create_app
+from neve.extensions import db
+from tests.support.databases import refuse_connections
 
 
 @pytest.mark.parametrize(
@@ -25,3 +27,16 @@ def test_reading_does_not_need_redis(app, environment, tmp_path):
     app_without_redis = create_app(environment | {"REDIS_URL": f"unix://{tmp_path}/redis.sock"})
 
     assert app_without_redis.test_client().get("/bulletin").status_code == 200
+
+
+def test_api_recovers_after_an_outage_without_a_restart(app):
+    def request_status():
+        with app.app_context():
+            return app.test_client().get("/bulletin").status_code
+
+    statuses = [request_status()]
+    with refuse_connections(db.engine.url.database):
+        statuses.append(request_status())
+    statuses.append(request_status())
+
+    assert statuses == [200, 503, 200]
