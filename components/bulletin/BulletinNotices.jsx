@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { hasExpired } from '../../domain/bulletin';
 import useFormat from '../../hooks/useFormat';
 import useRelativeTime from '../../hooks/useRelativeTime';
-import HazardNotice from '../conditions/HazardNotice';
 import Notice from '../ui/Notice';
+import SpecialWarning from './SpecialWarning';
 
 /** The expiry, special warning and amendment of `bulletin`, where they apply. */
 export default function BulletinNotices({ bulletin, showsExpiry = true }) {
@@ -26,7 +26,7 @@ export default function BulletinNotices({ bulletin, showsExpiry = true }) {
         />
       )}
       {Boolean(specialWarning) && (
-        <HazardNotice
+        <SpecialWarning
           title={t(isExpired ? 'bulletin.expiredSpecialWarning' : 'bulletin.specialWarning')}
           message={specialWarning}
         />

@@ -62,7 +62,7 @@ export default function DangerHero({ bulletin }) {
         <AppText role="heading" variant="label" color="accentOnDark">
           {`${getLabel()} · ${formatDayAndDate(day.date)}`}
         </AppText>
-        {Boolean(headline) && <Headline text={headline} color="textOnDark" />}
+        {Boolean(headline) && <Headline text={headline} color="textOnDark" bodyLineCount={4} />}
       </View>
       <DangerRatings day={day} isOnDark />
       <UpdateTimes bulletin={bulletin} />

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   tabsInRow: { flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: '29%',
     paddingHorizontal: 8,
     paddingVertical: 7,
     gap: 3,
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   },
   selectedTab: { borderColor: COLORS.accent, backgroundColor: COLORS.accentBackground },
   badges: { flexDirection: 'row', gap: 3 },
-  badge: { flexGrow: 1 },
+  badge: { flexGrow: 1, minWidth: 14 },
 });

@@ -1,16 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
 import AppText from '../ui/AppText';
 
-// An imported headline can be a whole paragraph, which would push the ratings off the screen.
 const MAX_TITLE_LENGTH = 100;
 
-export default function Headline({ text, color }) {
+/**
+ * An imported headline can have several long paragraphs, which would push the ratings off the
+ * screen as a title. Only a short first paragraph is one; `bodyLineCount` limits the rest.
+ */
+export default function Headline({ text, color, bodyLineCount }) {
+  const paragraphs = text.split(/\s*\n\s*/);
+  const hasTitle = paragraphs[0].length <= MAX_TITLE_LENGTH;
+  const body = paragraphs.slice(hasTitle ? 1 : 0).join('\n');
   return (
-    <AppText
-      variant={text.length > MAX_TITLE_LENGTH ? 'bodyBold' : 'title'}
-      color={color}
-      maxFontSizeMultiplier={1.6}
-    >
-      {text}
-    </AppText>
+    <View style={styles.headline}>
+      {hasTitle && (
+        <AppText variant="title" color={color} maxFontSizeMultiplier={1.6}>
+          {paragraphs[0]}
+        </AppText>
+      )}
+      {Boolean(body) && (
+        <AppText
+          variant={hasTitle ? 'body' : 'bodyBold'}
+          color={color}
+          numberOfLines={bodyLineCount}
+        >
+          {body}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { gap: 4 },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../assets/styles/tokens';
-import { createUnratedDay, getDisplayedDay, isOutlookDay } from '../../domain/bulletin';
+import { createUnratedDay, getDisplayedDay, hasExpired, isOutlookDay } from '../../domain/bulletin';
 import useRelativeTime from '../../hooks/useRelativeTime';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -14,7 +14,7 @@ import ValidityPeriod from './ValidityPeriod';
 /** The ratings of each day of `bulletin`. The selection follows the date until the user taps a day. */
 export default function RatingsCard({ bulletin }) {
   const { t } = useTranslation();
-  const { today, formatAbsoluteDate } = useRelativeTime();
+  const { nowMs, today, formatAbsoluteDate } = useRelativeTime();
   const [selectedDate, setSelectedDate] = useState(null);
   const { days } = bulletin;
   const day =
@@ -24,6 +24,7 @@ export default function RatingsCard({ bulletin }) {
     if (!day) return t('conditions.hero.noRating');
     const date = formatAbsoluteDate(day.date);
     if (day.date < today) return t('bulletin.day.past', { date });
+    if (hasExpired(bulletin, nowMs)) return t('bulletin.day.expired', { date });
     return t(isOutlookDay(bulletin, day) ? 'bulletin.day.outlook' : 'bulletin.day.first', { date });
   }
 

@@ -4,15 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../assets/styles/tokens';
 import { getRemainingPeriods, hasWarningExpired, isForecastStale } from '../../domain/forecast';
 import { isObservationStale } from '../../domain/history';
-import { getDayOffset } from '../../domain/relativeTime';
+import { capitalizeText, getDayOffset } from '../../domain/relativeTime';
 import { getEpochMs } from '../../domain/time';
 import useFormat from '../../hooks/useFormat';
 import useRelativeTime from '../../hooks/useRelativeTime';
+import useResourceData from '../../hooks/useResourceData';
 import useResourceSummary from '../../hooks/useResourceSummary';
 import { describeWind } from '../stations/stationText';
+import { getTemperatureLabel } from '../weather/weatherText';
 import IllustratedTile from './IllustratedTile';
 
 const RECENT_REPORT_DAY_COUNT = 7;
+
+function joinLines(...lines) {
+  return lines.filter(Boolean).join('\n');
+}
+
+function hasCurrentTemperature(reading, nowMs) {
+  return Boolean(reading) && reading.temp_c !== null && !isObservationStale(reading.time, nowMs);
+}
 
 /** The four tiles of the Conditions screen. A stale value gives way to its age. */
 export default function ConditionTiles() {
@@ -36,19 +46,17 @@ function WeatherTile() {
     if (isForecastStale(forecast, nowMs)) {
       return t('weather.issued', { time: formatAge(forecast.issued_at, nowMs) });
     }
-    const warning = forecast.warnings.find((item) => !hasWarningExpired(item, nowMs));
-    return [
-      period.temp_c !== null && formatTemperature(period.temp_c),
-      warning ? localizeField(warning, 'title') : localizeField(period, 'summary'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    const temperature = `${getTemperatureLabel(t, period)} ${formatTemperature(period.temp_c)}`;
+    return joinLines(period.temp_c !== null && temperature, localizeField(period, 'summary'));
   });
+  const warnings = useResourceData('publicForecast')?.forecast?.warnings ?? [];
+  const hasWarning = warnings.some((warning) => !hasWarningExpired(warning, nowMs));
   return (
     <IllustratedTile
       topic="weather"
       title={t('weather.title')}
       summary={summary}
+      warning={hasWarning && t('weather.warning')}
       screenName="Weather"
     />
   );
@@ -63,7 +71,10 @@ function WebcamsTile() {
     const latestImages = webcams.flatMap(({ images }) => images.slice(-1));
     if (latestImages.length === 0) return t('webcams.noImage');
     const latestMs = Math.max(...latestImages.map((image) => getEpochMs(image.taken_at)));
-    return `${t('webcams.count', { count: webcams.length })} · ${formatAge(latestMs, nowMs)}`;
+    return joinLines(
+      t('webcams.count', { count: webcams.length }),
+      capitalizeText(formatAge(latestMs, nowMs)),
+    );
   });
   return (
     <IllustratedTile
@@ -77,20 +88,21 @@ function WebcamsTile() {
 
 function StationsTile() {
   const { t } = useTranslation();
-  const { formatAge, formatSpeed, formatTemperature } = useFormat();
+  const { formatAge, formatElevation, formatSpeed, formatTemperature } = useFormat();
   const { nowMs } = useRelativeTime();
   const summary = useResourceSummary('stations', ({ stations }) => {
     if (stations.length === 0) return t('stations.empty.title');
     const latestReadings = stations.flatMap(({ readings }) => readings.slice(-1));
     if (latestReadings.length === 0) return t('stations.noReadings.title');
     // The API lists the highest station first.
-    const reading = latestReadings.find(
-      ({ time, temp_c: temperature }) => temperature !== null && !isObservationStale(time, nowMs),
-    );
-    if (reading) {
-      return [formatTemperature(reading.temp_c), describeWind(t, formatSpeed, reading)]
-        .filter(Boolean)
-        .join(' · ');
+    const station = stations.find(({ readings }) => hasCurrentTemperature(readings.at(-1), nowMs));
+    if (station) {
+      const reading = station.readings.at(-1);
+      const temperature = t('stations.temperatureAt', {
+        temperature: formatTemperature(reading.temp_c),
+        elevation: formatElevation(station.elevation_m),
+      });
+      return joinLines(temperature, describeWind(t, formatSpeed, reading));
     }
     const latestMs = Math.max(...latestReadings.map(({ time }) => getEpochMs(time)));
     return t('stations.lastReading', { age: formatAge(latestMs, nowMs) });
@@ -107,12 +119,20 @@ function StationsTile() {
 
 function ReportsTile() {
   const { t } = useTranslation();
-  const { today } = useRelativeTime();
+  const { today, formatDateAge } = useRelativeTime();
   const summary = useResourceSummary('reports', ({ reports }) => {
-    const count = reports.filter(
+    const recentReports = reports.filter(
       (report) => getDayOffset(report.observed_on, today) > -RECENT_REPORT_DAY_COUNT,
-    ).length;
-    return count > 0 ? t('reports.recent', { count }) : t('reports.noneRecent');
+    );
+    if (recentReports.length === 0) return t('reports.noneRecent');
+    const latestDate = recentReports
+      .map((report) => report.observed_on)
+      .sort()
+      .at(-1);
+    return joinLines(
+      t('reports.recent', { count: recentReports.length }),
+      t('reports.latest', { age: formatDateAge(latestDate) }),
+    );
   });
   return (
     <IllustratedTile

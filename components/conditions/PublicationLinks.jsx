@@ -64,9 +64,9 @@ function SnowReportRow() {
   const summary = useResourceSummary('snowReport', () => {
     if (!report) return t('snowReport.none');
     const date = formatAbsoluteDate(report.date);
+    if (report.date < today) return `${date} · ${formatDateAge(report.date)}`;
     return [
       hasNewSnow ? t('snowReport.summary', { date }) : date,
-      report.date < today && formatDateAge(report.date),
       report.base_cm !== null &&
         t('snowReport.baseSummary', { depth: formatDepth(report.base_cm) }),
     ]

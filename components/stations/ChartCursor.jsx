@@ -36,23 +36,23 @@ function Readout({ chart, history, width, touchX }) {
   const touchTimeMs = timeScale.invert(touchX);
   const reading = findRecordAt(history.records, touchTimeMs);
   const timeMs = reading?.timeMs ?? touchTimeMs;
-  const x = timeScale(timeMs);
 
   return (
     <>
-      <View style={[styles.line, { left: x - 1 }]} />
-      {/* The spacers keep the label over the line and inside the chart. */}
-      <View style={styles.labelRow}>
-        <View style={{ flexGrow: x }} />
-        <View style={styles.label}>
-          <AppText variant="caption" color="textSecondaryOnDark" maxFontSizeMultiplier={1.3}>
-            {formatters.formatWeekdayTime(timeMs)}
-          </AppText>
-          <AppText variant="bodyBold" color="textOnDark" maxFontSizeMultiplier={1.3}>
-            {reading ? chart.describeReading(t, formatters, reading) : t('stations.noSensorData')}
-          </AppText>
-        </View>
-        <View style={{ flexGrow: width - x }} />
+      <View style={[styles.line, { left: timeScale(timeMs) - 1 }]} />
+      {/* The label covers the chart's title, where the finger cannot hide it. */}
+      <View style={styles.label}>
+        <AppText variant="caption" color="textSecondaryOnDark" maxFontSizeMultiplier={1.3}>
+          {formatters.formatWeekdayTime(timeMs)}
+        </AppText>
+        <AppText
+          variant="bodyBold"
+          color="textOnDark"
+          maxFontSizeMultiplier={1.3}
+          style={styles.value}
+        >
+          {reading ? chart.describeReading(t, formatters, reading) : t('stations.noSensorData')}
+        </AppText>
       </View>
     </>
   );
@@ -61,17 +61,23 @@ function Readout({ chart, history, width, touchX }) {
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    top: -6,
     width: 2,
-    height: PLOT_BOTTOM + 6,
+    height: PLOT_BOTTOM,
     backgroundColor: COLORS.surfaceDark,
   },
-  labelRow: { position: 'absolute', bottom: '100%', left: -6, right: -6, flexDirection: 'row' },
   label: {
-    flexShrink: 1,
-    paddingHorizontal: 10,
-    paddingVertical: 4,
+    position: 'absolute',
+    bottom: '100%',
+    left: -8,
+    right: -8,
+    padding: 8,
     borderRadius: RADII.thumbnail,
     backgroundColor: COLORS.surfaceDark,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 10,
   },
+  value: { flexShrink: 1 },
 });

@@ -2,12 +2,13 @@ import Svg, { Circle, G, Line, Rect, Text } from 'react-native-svg';
 import { useSelector } from 'react-redux';
 
 import { COLORS, FONTS } from '../../assets/styles/tokens';
-import { findGaps, sampleHistory } from '../../domain/history';
+import { findGaps } from '../../domain/history';
 import useFormat from '../../hooks/useFormat';
 import { selectTimeZone } from '../../store/resources/selectors';
 import {
   createTimeScale,
   createValueAxis,
+  decimateRecords,
   getSeriesSegments,
   getTimeTicks,
   PLOT_BOTTOM,
@@ -18,7 +19,7 @@ import { getWindBearing } from './stationText';
 import WindArrow from './WindArrow';
 
 const ROW_HEIGHT = 22;
-const ARROW_COUNT = 12;
+const MIN_ARROW_SPACING = 19;
 const TIME_LABEL_HALF_WIDTH = 20;
 const LABEL_PROPS = { fontFamily: FONTS.bold, fontSize: 11, fill: COLORS.textSecondary };
 
@@ -97,16 +98,14 @@ export default function ChartPlot({ chart, history, values, width }) {
 
 // A line of bearings would pass through south on its way from 350° to 10°; arrows do not.
 function WindArrows({ history, timeScale }) {
-  const records = history.records.filter((reading) => getWindBearing(reading) !== null);
-  return sampleHistory({ ...history, records }, ARROW_COUNT)
-    .filter(Boolean)
-    .map((reading) => (
-      <WindArrow
-        key={reading.timeMs}
-        testID="wind-arrow"
-        x={timeScale(reading.timeMs)}
-        y={PLOT_BOTTOM + ROW_HEIGHT / 2 + 3}
-        bearing={getWindBearing(reading)}
-      />
-    ));
+  const readings = history.records.filter((reading) => getWindBearing(reading) !== null);
+  return decimateRecords(readings, timeScale, MIN_ARROW_SPACING).map((reading) => (
+    <WindArrow
+      key={reading.timeMs}
+      testID="wind-arrow"
+      x={timeScale(reading.timeMs)}
+      y={PLOT_BOTTOM + ROW_HEIGHT / 2 + 3}
+      bearing={getWindBearing(reading)}
+    />
+  ));
 }

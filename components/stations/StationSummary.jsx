@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
   titles: { flexShrink: 1 },
   stats: { paddingTop: 10, borderTopWidth: 1, borderTopColor: COLORS.border, gap: 4 },
-  statsInRow: { flexDirection: 'row', flexWrap: 'wrap' },
-  statInRow: { flexGrow: 1, minWidth: '31%' },
+  statsInRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  statInRow: { minWidth: '30%' },
 });

@@ -45,5 +45,15 @@ export function getSeriesSegments(history, fieldName, getX, getY) {
   );
 }
 
+/** Returns the latest of `records`, and earlier ones at least `minSpacing` points apart. */
+export function decimateRecords(records, getX, minSpacing) {
+  const keptRecords = [];
+  for (const record of [...records].reverse()) {
+    const nextX = keptRecords.length > 0 ? getX(keptRecords[0].timeMs) : Infinity;
+    if (nextX - getX(record.timeMs) >= minSpacing) keptRecords.unshift(record);
+  }
+  return keptRecords;
+}
+
 // A monotone curve never exceeds the measured extremes.
 export const buildLinePath = line().curve(curveMonotoneX).digits(1);

@@ -39,6 +39,9 @@ export function describeGaps(t, formatTime, history) {
   const gaps = findGaps(history);
   if (gaps.length === 0) return '';
   const [{ startMs, endMs }] = gaps;
+  if (gaps.length === 1 && endMs === history.endMs) {
+    return t('stations.noDataSince', { time: formatTime(startMs) });
+  }
   return t('stations.gaps', {
     count: gaps.length,
     start: formatTime(startMs),

@@ -9,7 +9,7 @@ import { selectTimeZone } from '../../store/resources/selectors';
 import IllustratedHero from '../conditions/IllustratedHero';
 import StatTiles from '../ui/StatTiles';
 import { getSkyIllustration } from './skyGraphics';
-import { getPeriodName, getPrecipitationStats } from './weatherText';
+import { getPeriodName, getPrecipitationStats, getTemperatureLabel } from './weatherText';
 
 export default function CurrentPeriod({ forecast, period }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export default function CurrentPeriod({ forecast, period }) {
       <IllustratedHero
         color={TILE_COLORS.weather}
         illustration={getSkyIllustration(period)}
-        label={`${name} · ${t(period.is_night ? 'weather.low' : 'weather.high')}`}
+        label={`${name} · ${getTemperatureLabel(t, period)}`}
         figure={formatTemperature(period.temp_c)}
         text={localizeField(period, 'text')}
       />

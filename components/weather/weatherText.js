@@ -7,6 +7,10 @@ export function getPeriodName(t, formatCalendarDate, period, today) {
   return capitalizeText(t(`weather.period.${getPeriodKind(period, today)}`, { weekday }));
 }
 
+export function getTemperatureLabel(t, period) {
+  return t(period.is_night ? 'weather.low' : 'weather.high');
+}
+
 /** Returns, for example, "NW 55 km/h", or '' if the alpine `forecast` states no wind. */
 export function describeRidgeWind(t, formatSpeed, forecast) {
   const { ridge_wind_direction: direction, ridge_wind_kmh: speed } = forecast;

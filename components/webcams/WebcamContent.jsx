@@ -35,7 +35,7 @@ export default function WebcamContent({ webcam }) {
   return (
     <>
       {hasPremiumAccess && history.records.length > 0 ? (
-        <WebcamPlayer name={webcam.name} history={history} />
+        <WebcamPlayer webcam={webcam} history={history} />
       ) : (
         <WebcamFrame name={webcam.name} frame={latestImage} />
       )}

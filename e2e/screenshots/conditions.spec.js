@@ -1,11 +1,14 @@
 // The content of the weather, snow report, report, webcam and station screens.
 
 import { buildHistory, findGaps, isObservationStale } from '../../domain/history';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { buildStation } from '../../tests/builders/stations';
 import { buildPublicForecast, buildWarning } from '../../tests/builders/weather';
 import { buildWebcam } from '../../tests/builders/webcams';
 import { fetchRecords, routeConditions, waitUntilLoaded } from '../support/conditions';
 import { captureState } from '../support/screenshots';
+
+const NOON_UTC_MS = 17 * HOUR_MS;
 
 const hasStopped = ({ readings }) => isObservationStale(readings.at(-1).time, Date.now());
 const hasGap = (station) =>
@@ -36,9 +39,27 @@ const SCREENS = {
   'station-locked': { path: 'stations', matchesRecord: hasGap },
 };
 
+/** Replays the server's last 24 hours of images so that they end at the next local noon. */
+async function routeDaylightWebcams(page) {
+  const noonMs = Math.ceil((Date.now() - NOON_UTC_MS) / DAY_MS) * DAY_MS + NOON_UTC_MS;
+  function shiftImage(image) {
+    const ageMs = (noonMs - Date.parse(image.taken_at)) % DAY_MS;
+    return { ...image, taken_at: new Date(noonMs - ageMs).toISOString() };
+  }
+  const webcams = (await fetchRecords(page, 'webcams')).map((webcam) => ({
+    ...webcam,
+    images: webcam.images
+      .map(shiftImage)
+      .sort((first, second) => first.taken_at.localeCompare(second.taken_at)),
+  }));
+  const time = new Date(noonMs + 12 * MINUTE_MS).toISOString();
+  return routeConditions(page, { time, responses: { '/webcams': { webcams } } });
+}
+
 async function openContent({ page, openScreen }, { path, matchesRecord, ...options }) {
+  const clockOptions = path === 'webcams' ? await routeDaylightWebcams(page) : {};
   const recordId = matchesRecord && (await fetchRecords(page, path)).find(matchesRecord).id;
-  await openScreen({ path: recordId ? `${path}/${recordId}` : path, ...options });
+  await openScreen({ path: recordId ? `${path}/${recordId}` : path, ...clockOptions, ...options });
   await waitUntilLoaded(page);
 }
 

@@ -9,6 +9,7 @@ import ConditionTiles from '../../components/conditions/ConditionTiles';
 import PublicationLinks from '../../components/conditions/PublicationLinks';
 import ResourceScreen from '../../components/resources/ResourceScreen';
 import SectionTitle from '../../components/ui/SectionTitle';
+import useClosures from '../../hooks/useClosures';
 import useFormat from '../../hooks/useFormat';
 import useResourceData from '../../hooks/useResourceData';
 import { selectCacheStatus, selectResource } from '../../store/resources/selectors';
@@ -39,6 +40,7 @@ export default function ConditionsScreen() {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const rangeName = useResourceData('range')?.range?.name;
+  const hasClosures = useClosures().length > 0;
   const updateTime = useSelector(selectUpdateTime);
   const isBulletinUnavailable = useSelector(selectIsBulletinUnavailable);
 
@@ -59,6 +61,7 @@ export default function ConditionsScreen() {
       </BulletinView>
       <PublicationLinks />
       <ConditionTiles />
+      {hasClosures && <SectionTitle title={t('closures.title')} />}
       <ClosureNotices />
     </ResourceScreen>
   );

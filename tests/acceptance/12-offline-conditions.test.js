@@ -12,7 +12,7 @@ it('shows the cached conditions with their "saved at" time after an offline rest
   expect(screen.getByText('Offline · Saved at 09:00 on Wed Jan 13')).toBeOnTheScreen();
   expect(screen.getByLabelText('Alpine: 3 Considerable')).toBeOnTheScreen();
   expect(screen.getByText('18 cm of new snow')).toBeOnTheScreen();
-  expect(screen.getByText('−16 °C · 55 km/h from NW')).toBeOnTheScreen();
+  expect(screen.getByText('−16 °C at 1,190 m 55 km/h from NW')).toBeOnTheScreen();
 });
 
 it.each([

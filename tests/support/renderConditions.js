@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -49,6 +50,7 @@ export async function renderStation(readings, options) {
 }
 
 export async function renderWebcam(images, options) {
+  jest.spyOn(Image, 'prefetch').mockClear().mockResolvedValue(true);
   const responses = { '/webcams': { webcams: [buildWebcam({ images })] } };
   const environment = await renderConditions({
     path: 'webcams/frimas',

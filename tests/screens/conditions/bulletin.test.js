@@ -34,6 +34,12 @@ describe('ratings', () => {
     expect(getBandColors()).toEqual(['#F7941E', '#F7941E', '#FFF200']);
   });
 
+  it('labels the outlook of an expired bulletin as expired', async () => {
+    await renderBulletin({}, { time: '2027-01-14T12:00:00Z' });
+
+    expect(screen.getByText('Expired ratings for Thu Jan 14')).toBeOnTheScreen();
+  });
+
   it('states the year of last season’s ratings', async () => {
     await renderBulletin({}, { time: '2028-01-13T14:00:00Z' });
 
@@ -45,7 +51,7 @@ describe('ratings', () => {
 
     await renderConditions({ path: 'bulletin', responses });
 
-    expect(screen.getByText('The last bulletin was issued on January 12, 2027.')).toBeOnTheScreen();
+    expect(screen.getByText('Last bulletin: January 12, 2027')).toBeOnTheScreen();
     expect(screen.queryByText('Considerable')).toBeNull();
   });
 });
@@ -97,6 +103,13 @@ describe('text', () => {
     expect(screen.getByText(/^A skier triggered/)).toBeOnTheScreen();
     expect(screen.getByText(/^The new snow lies/)).toBeOnTheScreen();
     expect(screen.getByText(/^Flurries end on Wednesday/)).toBeOnTheScreen();
+  });
+
+  it('sets only the first paragraph of a headline as a title', async () => {
+    await renderBulletin({ headline_en: 'Warming fast\n\nLeave sunny slopes by noon.' });
+
+    expect(screen.getByText('Warming fast')).toHaveStyle({ fontSize: 24 });
+    expect(screen.getByText('Leave sunny slopes by noon.')).toHaveStyle({ fontSize: 14 });
   });
 
   it('shows the English headline when the French one is blank', async () => {

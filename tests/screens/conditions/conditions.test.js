@@ -64,10 +64,10 @@ it('summarizes each current source', async () => {
     'Flurries easing · ridge wind NW 40 km/h',
     '18 cm of new snow',
     'Snow report, Wed Jan 13 · base 164 cm',
-    '−11 °C · Flurries',
-    '1 camera · 12 min ago',
-    '−16 °C · 55 km/h from NW',
-    '1 in the last 7 days',
+    'High −11 °C Flurries',
+    '1 camera 12 min ago',
+    '−16 °C at 1,190 m 55 km/h from NW',
+    '1 in 7 days Latest yesterday',
   ]) {
     expect(screen.getByText(summary)).toBeOnTheScreen();
   }
@@ -78,9 +78,9 @@ it('replaces the values of day-old sources with their ages', async () => {
 
   for (const summary of [
     'Expired yesterday at 18:00',
-    'Wed Jan 13 · yesterday · base 164 cm',
+    'Wed Jan 13 · yesterday',
     'Issued 28 h ago',
-    '1 camera · 24 h ago',
+    '1 camera 24 h ago',
     'Last reading 24 h ago',
   ]) {
     expect(screen.getByText(summary)).toBeOnTheScreen();
@@ -91,20 +91,24 @@ it('replaces the values of day-old sources with their ages', async () => {
 it('takes the station tile’s values from the first station that is current', async () => {
   const stations = [
     buildStation({ readings: [buildReading({ time: '2027-01-13T07:00:00Z' })] }),
-    buildStation({ id: 'valley', readings: [buildReading({ temp_c: -4, wind_kmh: 0 })] }),
+    buildStation({
+      id: 'valley',
+      elevation_m: 250,
+      readings: [buildReading({ temp_c: -4, wind_kmh: 0 })],
+    }),
   ];
 
   await renderConditions({ responses: { '/stations': { stations } } });
 
-  expect(screen.getByText('−4 °C · 0 km/h')).toBeOnTheScreen();
+  expect(screen.getByText('−4 °C at 250 m 0 km/h')).toBeOnTheScreen();
 });
 
-it('names a weather warning on the weather tile', async () => {
+it('signals a weather warning on the weather tile', async () => {
   const forecast = buildPublicForecast({ warnings: [buildWarning()] });
 
   await renderConditions({ responses: { '/public-forecast': { forecast } } });
 
-  expect(screen.getByText('−11 °C · Winter storm warning')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weather alert in effect')).toBeOnTheScreen();
 });
 
 it('lists the closures', async () => {

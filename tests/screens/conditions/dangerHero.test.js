@@ -136,6 +136,6 @@ it('marks the special warning of an expired bulletin', async () => {
 it('shows the time and reason of an amendment', async () => {
   await renderHero({ amended_at: '2027-01-13T12:30:00Z', amendment_en: 'Treeline raised.' });
 
-  expect(screen.getByText('Amended today at 07:30')).toBeOnTheScreen();
+  expect(screen.getByText('Bulletin amended today at 07:30')).toBeOnTheScreen();
   expect(screen.getByText('Treeline raised.')).toBeOnTheScreen();
 });

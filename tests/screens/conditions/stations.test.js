@@ -82,6 +82,12 @@ describe('missing data', () => {
     expect(screen.getByText('No recent history')).toBeOnTheScreen();
   });
 
+  it('states when a stopped station’s data ends', async () => {
+    await renderStation(buildHourlyReadings(24, '2027-01-13T07:00:00Z'));
+
+    expect(screen.getByText('No data since 02:00')).toBeOnTheScreen();
+  });
+
   it('breaks only the series whose sensor has a gap', async () => {
     const readings = buildHourlyReadings(24);
     readings[12].temp_c = null;
@@ -113,6 +119,7 @@ describe('wind direction', () => {
     await renderStation([
       buildReading({ time: '2027-01-13T12:00:00Z', wind_dir_deg: 350 }),
       buildReading({ time: '2027-01-13T13:00:00Z', wind_dir_deg: 10 }),
+      buildReading({ time: '2027-01-13T14:00:00Z', wind_dir_deg: 10 }),
     ]);
 
     expect(getArrowBearings()).toEqual([170, 190]);

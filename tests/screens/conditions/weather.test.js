@@ -61,7 +61,7 @@ describe('public forecast', () => {
   it('opens a warning in the user’s language', async () => {
     const { services } = await renderForecast({ warnings: [buildWarning()] }, { language: 'fr' });
 
-    await pressRole('link', 'Avertissement de tempête hivernale');
+    await pressRole('button', 'Avertissement de tempête hivernale');
 
     expect(services.links.openUrl).toHaveBeenCalledWith('https://weather.example/fr/alertes');
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { buildHourlyImages, buildWebcam } from '../../builders/webcams';
 import { pressRole } from '../../support/pressElement';
@@ -50,6 +51,21 @@ it('switches to another camera at its latest image', async () => {
 });
 
 describe('slider', () => {
+  it('prefetches the history only after the user leaves the latest frame', async () => {
+    await renderWebcam(buildHourlyImages(1));
+    expect(Image.prefetch).not.toHaveBeenCalled();
+
+    dragSliderTo(0);
+
+    expect(Image.prefetch).toHaveBeenCalledWith(
+      [
+        'https://api.example/files/2027-01-13T13.webp',
+        'https://api.example/files/2027-01-13T14.webp',
+      ],
+      'disk',
+    );
+  });
+
   it('keeps the previous image and its time until the selected image has loaded', async () => {
     await renderWebcam(buildHourlyImages(24));
     finishFrameLoad();

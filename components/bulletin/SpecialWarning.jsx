@@ -1,4 +1,3 @@
-import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +8,9 @@ import Icon from '../ui/Icon';
 
 const HAZARD_COLOR = DANGER_COLORS[4].fill;
 
-/** An avalanche or weather warning. With `onPress` it is a link to the full text. */
-export default function HazardNotice({ title, message, onPress }) {
+export default function SpecialWarning({ title, message }) {
   return (
-    <Card accessible role={onPress ? 'link' : 'alert'} onPress={onPress} style={styles.card}>
+    <Card accessible role="alert" style={styles.card}>
       <View style={styles.stripe}>
         <Icon icon={faTriangleExclamation} size={22} color="textOnDark" />
       </View>
@@ -20,11 +18,8 @@ export default function HazardNotice({ title, message, onPress }) {
         <AppText variant="heading" maxFontSizeMultiplier={1.6}>
           {title}
         </AppText>
-        {Boolean(message) && <AppText>{message}</AppText>}
+        <AppText>{message}</AppText>
       </View>
-      {onPress && (
-        <Icon icon={faArrowUpRightFromSquare} size={14} color="iconMuted" style={styles.linkIcon} />
-      )}
     </Card>
   );
 }
@@ -39,5 +34,4 @@ const styles = StyleSheet.create({
   },
   stripe: { paddingHorizontal: 11, backgroundColor: HAZARD_COLOR, justifyContent: 'center' },
   text: { flex: 1, padding: SPACING.gap, gap: 2 },
-  linkIcon: { alignSelf: 'center', marginRight: 14 },
 });
