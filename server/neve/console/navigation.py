@@ -25,6 +25,11 @@ class Section:
         return request.path.removeprefix(f"{URL_PREFIX}/").split("/")[0] in self.path_segments
 
 
+WEBCAMS = Section(lazy_gettext("Webcams"), "video", ("webcams",))
+STATIONS = Section(lazy_gettext("Stations"), "temperature-half", ("stations",))
+FEEDS = Section(lazy_gettext("Feeds"), "rss", ("feeds",))
+
+SOURCE_SECTIONS = {"webcam": WEBCAMS, "station": STATIONS, "forecast": FEEDS, "reports": FEEDS}
 SECTION_GROUPS = [
     [
         Section(lazy_gettext("Today"), "gauge", ("",)),
@@ -39,11 +44,7 @@ SECTION_GROUPS = [
         Section(lazy_gettext("Guidebook"), "book-open", ("guide",)),
         Section(lazy_gettext("Photos"), "image", ("photos",)),
     ],
-    [
-        Section(lazy_gettext("Webcams"), "video", ("webcams",)),
-        Section(lazy_gettext("Stations"), "temperature-half", ("stations",)),
-        Section(lazy_gettext("Feeds"), "rss", ("feeds",)),
-    ],
+    [WEBCAMS, STATIONS, FEEDS],
     [
         Section(lazy_gettext("Range settings"), "mountain", ("range",)),
         Section(lazy_gettext("Editors"), "users", ("editors",), is_for_administrators=True),

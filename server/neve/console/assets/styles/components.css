@@ -92,6 +92,10 @@ a.card:hover {
   font-weight: 700;
 }
 
+.notices {
+  display: contents;
+}
+
 .notice > .icon {
   margin-top: 0.22em;
 }
