@@ -22,6 +22,14 @@ register_heif_opener()
 
 
 @dataclass(frozen=True)
+class ConvertedImage:
+    full_file: BytesIO
+    thumbnail_file: BytesIO
+    width: int
+    height: int
+
+
+@dataclass(frozen=True)
 class StoredImage:
     key: str
     thumbnail_key: str
@@ -29,16 +37,27 @@ class StoredImage:
     height: int
 
 
+def convert_image(
+    content: bytes, max_side_px: int = FULL_SIDE_PX, thumbnail_side_px: int = THUMBNAIL_SIDE_PX
+) -> ConvertedImage:
+    """Encode both sizes of an image, never enlarged. Raise InputError for unusable `content`."""
+    image = _decode_image(content, max_side_px)
+    width, height = image.size
+    full_file = _encode_webp(image)
+    image.thumbnail((thumbnail_side_px, thumbnail_side_px))
+    return ConvertedImage(full_file, _encode_webp(image), width, height)
+
+
+def store_converted_image(image: ConvertedImage) -> StoredImage:
+    key = store_file(image.full_file, "webp").key
+    thumbnail_key = store_file(image.thumbnail_file, "webp").key
+    return StoredImage(key, thumbnail_key, image.width, image.height)
+
+
 def store_image(
     content: bytes, max_side_px: int = FULL_SIDE_PX, thumbnail_side_px: int = THUMBNAIL_SIDE_PX
 ) -> StoredImage:
-    """Store both sizes of an image, never enlarged. Raise InputError for unusable `content`."""
-    image = _decode_image(content, max_side_px)
-    width, height = image.size
-    full_file = store_file(_encode_webp(image), "webp")
-    image.thumbnail((thumbnail_side_px, thumbnail_side_px))
-    thumbnail_file = store_file(_encode_webp(image), "webp")
-    return StoredImage(full_file.key, thumbnail_file.key, width, height)
+    return store_converted_image(convert_image(content, max_side_px, thumbnail_side_px))
 
 
 def _decode_image(content: bytes, max_side_px: int) -> Image.Image:

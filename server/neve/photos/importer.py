@@ -2,6 +2,8 @@
 
 import json
 from collections.abc import Collection
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
 
 from marshmallow import Schema, fields, validate
@@ -10,10 +12,13 @@ from werkzeug.security import safe_join
 from neve.api.schemas import load_input
 from neve.errors import InputError
 from neve.photos.errors import name_photo_in_errors
+from neve.photos.images import ConvertedImage, convert_image
 from neve.photos.models import MAX_CAPTION_LENGTH, Photo
-from neve.photos.service import save_photo
+from neve.photos.service import save_converted_photo
 
 CAPTIONS_FILE_NAME = "captions.json"
+# Each thread holds one decoded image in memory.
+CONVERSION_THREAD_COUNT = 4
 
 
 class CaptionSchema(Schema):
@@ -25,19 +30,20 @@ class CaptionSchema(Schema):
 def import_photos(directory: Path, file_names: Collection[str]) -> dict[str, Photo]:
     """Return the photo of each of `file_names`, with its captions from CAPTIONS_FILE_NAME."""
     captions = _read_captions(directory / CAPTIONS_FILE_NAME) if file_names else {}
-    photos = {}
-    for file_name in file_names:
-        with name_photo_in_errors(file_name):
-            content = _read_photo(directory, file_name)
-            photos[file_name] = save_photo(content, **captions.get(file_name, {}))
-    return photos
+    with ThreadPoolExecutor(CONVERSION_THREAD_COUNT) as executor:
+        images = executor.map(partial(_convert_file, directory), file_names)
+        return {
+            file_name: save_converted_photo(image, **captions.get(file_name, {}))
+            for file_name, image in zip(file_names, images, strict=True)
+        }
 
 
-def _read_photo(directory: Path, file_name: str) -> bytes:
+def _convert_file(directory: Path, file_name: str) -> ConvertedImage:
     path = safe_join(str(directory), file_name)
-    if path is None or not Path(path).is_file():
-        raise InputError("The file is not in %(directory)s.", directory=directory)
-    return Path(path).read_bytes()
+    with name_photo_in_errors(file_name):
+        if path is None or not Path(path).is_file():
+            raise InputError("The file is not in %(directory)s.", directory=directory)
+        return convert_image(Path(path).read_bytes())
 
 
 def _read_captions(path: Path) -> dict[str, dict[str, str]]:

@@ -20,19 +20,19 @@ SLOPE_WEIGHT_EXPONENT = 4
 
 
 def propose_cells(measurement: LineMeasurement, mountain_range: MountainRange) -> list[str]:
-    aspects_by_band: dict[str, set[str]] = defaultdict(set)
-    for sample in measurement.samples:
-        for band in _list_bands(sample.elevation_m, sample.elevation_m, mountain_range):
-            aspects_by_band[band].update(_list_aspects(sample))
-
-    elevations = [sample.elevation_m for sample in measurement.samples]
-    bands = _list_bands(min(elevations, default=-inf), max(elevations, default=inf), mountain_range)
-    # Flat ground has no aspect of its own, and the aspect inside a void of the model is unknown.
-    if measurement.max_slope_deg is None:
-        aspects_by_band.clear()
-    return sort_cells(
-        {format_cell(aspect, band) for band in bands for aspect in aspects_by_band[band] or ASPECTS}
-    )
+    elevations_m = [sample.elevation_m for sample in measurement.samples]
+    lowest_m, highest_m = min(elevations_m, default=-inf), max(elevations_m, default=inf)
+    has_void = measurement.max_slope_deg is None
+    cells = []
+    for band, (bottom_m, top_m) in _get_widened_bands(mountain_range).items():
+        if highest_m < bottom_m or lowest_m > top_m:
+            continue
+        aspects = _collect_aspects(measurement.samples, bottom_m, top_m)
+        # Flat ground has no aspect of its own, and the aspect inside a void is unknown.
+        if has_void or not aspects:
+            aspects = set(ASPECTS)
+        cells += [format_cell(aspect, band) for aspect in aspects]
+    return sort_cells(cells)
 
 
 def compute_main_aspect(samples: list[TerrainSample]) -> str | None:
@@ -48,23 +48,21 @@ def sort_cells(cells: Collection[str]) -> list[str]:
     return [cell for cell in CELLS if cell in cells]
 
 
-def _list_aspects(sample: TerrainSample) -> list[str]:
-    if sample.slope_deg < MIN_SLOPE_DEG:
-        return []
-    offsets = (-ASPECT_TOLERANCE_DEG, ASPECT_TOLERANCE_DEG)
-    return [get_aspect(sample.aspect_deg + offset) for offset in offsets]
-
-
-def _list_bands(low_m: float, high_m: float, mountain_range: MountainRange) -> list[str]:
-    """Return the bands within BAND_TOLERANCE_M of the elevations from `low_m` to `high_m`."""
-    treeline_m, alpine_m = mountain_range.treeline_elevation_m, mountain_range.alpine_elevation_m
-    limits = {
-        "alpine": (alpine_m, inf),
-        "treeline": (treeline_m, alpine_m),
-        "below": (-inf, treeline_m),
+def _collect_aspects(samples: list[TerrainSample], bottom_m: float, top_m: float) -> set[str]:
+    bearings_deg = {
+        round(sample.aspect_deg)
+        for sample in samples
+        if bottom_m <= sample.elevation_m <= top_m and sample.slope_deg >= MIN_SLOPE_DEG
     }
-    return [
-        band
-        for band, (bottom_m, top_m) in limits.items()
-        if low_m - BAND_TOLERANCE_M <= top_m and high_m + BAND_TOLERANCE_M >= bottom_m
-    ]
+    offsets_deg = (-ASPECT_TOLERANCE_DEG, ASPECT_TOLERANCE_DEG)
+    return {get_aspect(bearing + offset) for bearing in bearings_deg for offset in offsets_deg}
+
+
+def _get_widened_bands(mountain_range: MountainRange) -> dict[str, tuple[float, float]]:
+    """Return the bottom and top elevations of each band, widened by BAND_TOLERANCE_M."""
+    treeline_m, alpine_m = mountain_range.treeline_elevation_m, mountain_range.alpine_elevation_m
+    return {
+        "alpine": (alpine_m - BAND_TOLERANCE_M, inf),
+        "treeline": (treeline_m - BAND_TOLERANCE_M, alpine_m + BAND_TOLERANCE_M),
+        "below": (-inf, treeline_m + BAND_TOLERANCE_M),
+    }

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from pathlib import PurePath
 
+import shapely
 from pyproj import Geod
 from shapely import LineString
 from slugify import slugify
@@ -106,18 +107,19 @@ def _parse_route_id(value: object) -> str:
 
 
 def _join_segments(segments: list[LineString]) -> list[LineString]:
-    parts: list[list[tuple[float, ...]]] = []
+    parts: list[list[LineString]] = []
     for segment in segments:
-        positions = list(segment.coords)
-        if parts and _measure_gap(parts[-1][-1], positions[0]) <= MAX_SEGMENT_GAP_M:
-            parts[-1].extend(positions)
+        if parts and _measure_gap(parts[-1][-1], segment) <= MAX_SEGMENT_GAP_M:
+            parts[-1].append(segment)
         else:
-            parts.append(positions)
-    return [line for line in map(LineString, parts) if line.length > 0]
+            parts.append([segment])
+    lines = [shapely.linestrings(shapely.get_coordinates(part)) for part in parts]
+    return [line for line in lines if line.length > 0]
 
 
-def _measure_gap(end: tuple[float, ...], start: tuple[float, ...]) -> float:
-    return MEAN_EARTH_SPHERE.geometry_length(LineString([end, start]))
+def _measure_gap(segment: LineString, next_segment: LineString) -> float:
+    gap = LineString([shapely.get_point(segment, -1), shapely.get_point(next_segment, 0)])
+    return MEAN_EARTH_SPHERE.geometry_length(gap)
 
 
 def _validate_unique_ids(lines: list[RouteLine]) -> None:
