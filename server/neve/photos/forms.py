@@ -1,7 +1,7 @@
 from flask_babel import lazy_gettext
 from flask_wtf.file import FileRequired
 
-from neve.console.fields import LongTextField, UploadField
+from neve.console.fields import LongTextField, UploadField, VersionField
 from neve.console.forms import ConsoleForm
 from neve.photos.images import FILE_EXTENSIONS, MAX_IMAGE_MEGAPIXELS, MAX_IMAGE_SIZE_MB
 from neve.photos.models import MAX_CAPTION_LENGTH
@@ -24,3 +24,7 @@ class PhotoUploadForm(ConsoleForm):
 class CaptionForm(ConsoleForm):
     caption_fr = LongTextField(lazy_gettext("Caption"), max_length=MAX_CAPTION_LENGTH)
     caption_en = LongTextField(max_length=MAX_CAPTION_LENGTH)
+
+
+class PhotoForm(CaptionForm):
+    version = VersionField()

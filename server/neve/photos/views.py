@@ -11,7 +11,7 @@ from neve.extensions import db
 from neve.files.service import get_file_url
 from neve.photos import library
 from neve.photos.errors import name_photo_in_errors
-from neve.photos.forms import CaptionForm, PhotoUploadForm
+from neve.photos.forms import PhotoForm, PhotoUploadForm
 from neve.photos.models import Photo
 from neve.photos.service import save_photo, update_captions
 
@@ -56,9 +56,9 @@ def upload_photo() -> ResponseReturnValue:
 @blueprint.route("/<photo_id>/edit", methods=["GET", "POST"])
 def edit_photo(photo_id: str) -> ResponseReturnValue:
     photo = db.get_or_404(Photo, photo_id)
-    form = CaptionForm(obj=photo)
+    form = PhotoForm(obj=photo, version=[photo.caption_fr, photo.caption_en])
     if form.validate_on_submit():
-        update_captions(photo, **form.data)
+        update_captions(photo, form.caption_fr.data, form.caption_en.data)
         record_action("Edited the photo “%(name)s”", name=_get_photo_name(photo))
         db.session.commit()
         flash(gettext("The caption is saved."))

@@ -4,7 +4,7 @@ from typing import Any
 from flask import request
 from flask_babel import gettext, lazy_gettext
 from flask_wtf.file import FileRequired
-from wtforms import BooleanField, Field, HiddenField, RadioField, SelectField, ValidationError
+from wtforms import BooleanField, Field, RadioField, SelectChoice, SelectField
 from wtforms.validators import DataRequired, InputRequired, Optional, StopValidation
 
 from neve.console.fields import (
@@ -12,6 +12,7 @@ from neve.console.fields import (
     LongTextField,
     TextField,
     UploadField,
+    VersionField,
     require_either_language,
 )
 from neve.console.forms import ConsoleForm
@@ -63,25 +64,25 @@ def require_to_publish(form: "RouteForm", field: Field) -> None:
 
 
 class RouteForm(ConsoleForm):
-    version = HiddenField()
+    version = VersionField()
     name_fr = TextField(lazy_gettext("Name"), [require_either_language], max_length=MAX_NAME_LENGTH)
-    name_en = TextField(lazy_gettext("Name"), max_length=MAX_NAME_LENGTH)
+    name_en = TextField(max_length=MAX_NAME_LENGTH)
     characteristics_fr = LongTextField(
         lazy_gettext("Characteristics"), max_length=MAX_CHARACTERISTICS_LENGTH
     )
-    characteristics_en = LongTextField(
-        lazy_gettext("Characteristics"), max_length=MAX_CHARACTERISTICS_LENGTH
+    characteristics_en = LongTextField(max_length=MAX_CHARACTERISTICS_LENGTH)
+    kind = RadioField(
+        lazy_gettext("Type"), choices=[SelectChoice(*item) for item in KIND_LABELS.items()]
     )
-    kind = RadioField(lazy_gettext("Type"), choices=list(KIND_LABELS.items()))
     ates = RadioField(
         lazy_gettext("ATES class"),
         [require_to_publish, Optional()],
-        choices=list(ATES_LABELS.items()),
+        choices=[SelectChoice(*item) for item in ATES_LABELS.items()],
     )
     difficulty = RadioField(
         lazy_gettext("Difficulty"),
         [require_to_publish, Optional()],
-        choices=[(difficulty, str(difficulty)) for difficulty in DIFFICULTIES],
+        choices=[SelectChoice(str(difficulty)) for difficulty in DIFFICULTIES],
         coerce=int,
     )
     sector_id = SelectField(
@@ -95,7 +96,7 @@ class RouteForm(ConsoleForm):
     overhead_cells = CellsField(lazy_gettext("Above the route"))
 
     def __init__(self, route: Route, sectors: Sequence[Sector]) -> None:
-        super().__init__(obj=route, version=service.compute_route_version(route))
+        super().__init__(obj=route, version=service.capture_route_state(route))
         self.should_publish = "publish" in request.form
         self.sector_id.choices = _list_sector_choices(route, sectors)
         photos = (
@@ -110,19 +111,12 @@ class RouteForm(ConsoleForm):
             self.add_error(gettext("Nothing was saved. Correct the marked fields."))
         return not self.errors
 
-    def validate_version(self, field: HiddenField) -> None:
-        if field.data == field.object_data:
+    def validate_version(self, field: VersionField) -> None:
+        if not field.errors:
             return
         # The next submission is accepted, so it must not drop cells that the editor never saw.
-        field.data = field.object_data
         for rose in (self.cells, self.overhead_cells):
             rose.data = sort_cells([*rose.data, *rose.object_data])
-        raise ValidationError(
-            gettext(
-                "This route changed after you opened it. What you typed is still below, with the "
-                "aspects and elevations of both versions. Saving again replaces the other version."
-            )
-        )
 
     def populate_obj(self, route: Route) -> None:
         route.is_published = self.should_publish
@@ -140,13 +134,15 @@ def create_caption_form(photo: Photo) -> CaptionForm:
     return CaptionForm(obj=photo, prefix=f"photo-{photo.id}")
 
 
-def _list_sector_choices(route: Route, sectors: Sequence[Sector]) -> list[tuple[str, str]]:
+def _list_sector_choices(route: Route, sectors: Sequence[Sector]) -> list[SelectChoice]:
     """Offer only the sectors whose offline map shows some of the line."""
-    choices = [("", gettext("No sector"))]
+    choices = [SelectChoice("", gettext("No sector"))]
     for sector in sectors:
         coverage = compute_sector_coverage(route.geometry, sector)
         if coverage == 1:
-            choices.append((sector.id, sector.name))
+            choices.append(SelectChoice(sector.id, sector.name))
         elif coverage > 0:
-            choices.append((sector.id, gettext("%(name)s (part of the line)", name=sector.name)))
+            choices.append(
+                SelectChoice(sector.id, gettext("%(name)s (part of the line)", name=sector.name))
+            )
     return choices

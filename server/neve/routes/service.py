@@ -1,7 +1,5 @@
 """Changes routes."""
 
-import hashlib
-import json
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
@@ -35,11 +33,11 @@ def load_routes_for_update() -> list[Route]:
 @contextmanager
 def edit_routes(routes: Sequence[Route]) -> Iterator[None]:
     """Save the new or stored `routes` that the block changes, and record the changes for phones."""
-    previous_states = [_capture_state(route) for route in routes]
+    previous_states = [capture_route_state(route) for route in routes]
     yield
     changed_ids = []
     for route, previous_state in zip(routes, previous_states, strict=True):
-        if _capture_state(route) == previous_state:
+        if capture_route_state(route) == previous_state:
             continue
         route.updated_at = get_current_time()
         db.session.add(route)
@@ -48,13 +46,8 @@ def edit_routes(routes: Sequence[Route]) -> Iterator[None]:
     record_route_changes(changed_ids)
 
 
-def _capture_state(route: Route) -> JsonObject:
+def capture_route_state(route: Route) -> JsonObject:
     return ROUTE_SCHEMA.dump(route) | {"is_published": route.is_published}
-
-
-def compute_route_version(route: Route) -> str:
-    """Return a value that changes with the route's content, its captions and its status."""
-    return hashlib.sha256(json.dumps(_capture_state(route), sort_keys=True).encode()).hexdigest()
 
 
 def set_route_cells(route: Route, cells: list[str]) -> None:

@@ -3,6 +3,7 @@
 from flask import Blueprint, flash, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
+from wtforms import SelectChoice
 
 from neve.console.formatting import localize_field
 from neve.console.forms import render_form
@@ -57,7 +58,9 @@ def choose_line(route_id: str | None = None) -> ResponseReturnValue:
     lines = candidates.usable_lines
     route = load_route(route_id) if route_id else None
     form = LineChoiceForm(line_index=0)
-    form.line_index.choices = [(index, line.name) for index, line in enumerate(lines)]
+    form.line_index.choices = [
+        SelectChoice(str(index), line.name) for index, line in enumerate(lines)
+    ]
     if form.validate_on_submit():
         with form.catch_input_error():
             line = lines[form.line_index.data]

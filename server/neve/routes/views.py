@@ -47,9 +47,12 @@ def edit_route(route_id: str) -> ResponseReturnValue:
     form = RouteForm(route, sectors)
     if form.validate_on_submit():
         with form.catch_input_error():
-            _save_route(route, form)
+            was_published = route.is_published
+            with service.edit_routes([route]):
+                form.populate_obj(route)
+            _commit_route(route, was_published)
             return redirect_to_route(route)
-    page, status = render_form(
+    return render_form(
         "routes/edit.html",
         form,
         route=route,
@@ -59,14 +62,6 @@ def edit_route(route_id: str) -> ResponseReturnValue:
             sector.id: compute_sector_coverage(route.geometry, sector) for sector in sectors
         },
     )
-    return page, 409 if form.version.errors else status
-
-
-def _save_route(route: Route, form: RouteForm) -> None:
-    was_published = route.is_published
-    with service.edit_routes([route]):
-        form.populate_obj(route)
-    _commit_route(route, was_published)
 
 
 @blueprint.post("/<route_id>/unpublish")

@@ -7,7 +7,7 @@ from neve.files.service import get_file_url
 from neve.guide.content import PageContent
 from neve.guide.service import create_chapter, create_page
 from neve.photos.models import Photo
-from tests.console.pages import list_audit_messages, list_texts
+from tests.console.pages import get_field_value, list_audit_messages, list_texts
 from tests.photos.builders import build_image, create_photo
 from tests.routes.builders import create_route
 from tests.sectors.builders import create_sector
@@ -82,8 +82,10 @@ def test_edited_caption_reaches_phones(console_client):
     photo = create_photo()
     add_to_route(photo)
     cursor = console_client.get("/routes").json["cursor"]
+    url = f"/console/photos/{photo.id}/edit"
+    version = get_field_value(console_client.get(url), "version")
 
-    console_client.post(f"/console/photos/{photo.id}/edit", data={"caption_en": "The ridge"})
+    console_client.post(url, data={"caption_en": "The ridge", "version": version})
 
     [route] = console_client.get("/routes", query_string={"updated_since": cursor}).json["routes"]
     assert route["photos"][0]["caption_en"] == "The ridge"

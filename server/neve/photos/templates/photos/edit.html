@@ -32,7 +32,7 @@
         {% for guide_page in usage.guide_pages %}
           <li>
             <span class="icon-badge">{{ ui.icon("book-open") }}</span>
-            <a class="grow" href="/console/guide/">{{ guide_page | localize_field("title") }}</a>
+            <a class="grow" href="{{ url_for('console.guide.pages.edit_page', page_id=guide_page.id) }}">{{ guide_page | localize_field("title") }}</a>
           </li>
         {% endfor %}
         {% if not usage.is_used %}<li class="muted">{{ _("No route or guidebook page shows this photo.") }}</li>{% endif %}

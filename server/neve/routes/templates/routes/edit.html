@@ -26,12 +26,11 @@
 
 {% block content %}
   {% call ui.form(form, class="with-aside") %}
-    {{ form.version() }}
-    {% for message in form.version.errors %}
-      {% call ui.notice(message, "error") %}
+    {% if form.version.errors %}
+      {% call ui.notice(_("The roses show the aspects and elevations of both versions.")) %}
         <a href="{{ request.path }}" target="_blank">{{ _("Open the saved version in a new tab") }}</a>
       {% endcall %}
-    {% endfor %}
+    {% endif %}
 
     <div class="stack">
       {% include "routes/line_card.html" %}

@@ -32,7 +32,7 @@
   {% else %}
     {% call ui.card() %}
       {% call ui.empty_state("mountain", _("Import the terrain first"), _("Elevations, slopes and aspects come from the elevation model, not from the GPS.")) %}
-        {{ ui.link_button(_("Import the terrain"), "/console/terrain/", "secondary") }}
+        {{ ui.link_button(_("Import the terrain"), url_for("console.terrain.show_terrain"), "secondary") }}
       {% endcall %}
     {% endcall %}
   {% endif %}
