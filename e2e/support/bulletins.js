@@ -35,3 +35,11 @@ export async function typeRatings(page, digits) {
 export async function waitUntilSaved(page) {
   await expect(page.locator('#save-time')).toBeVisible();
 }
+
+/** On the review page, accepts every warning and publishes or schedules the draft. */
+export async function confirmPublication(page) {
+  await page.waitForURL(/publish/);
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.check();
+  await page.getByRole('button', { name: /^Confirm and/ }).click();
+  await page.waitForURL(/revisions/);
+}
