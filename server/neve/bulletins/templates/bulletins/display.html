@@ -41,9 +41,9 @@
 
 {% macro revision_action(revision, status, variant) %}
   {% if revision == status.scheduled %}
-    {{ ui.post_button(_("Return to draft"), url_for(".unschedule_revision", revision_id=revision.id), variant, "pen", _("This bulletin will not appear until you publish or schedule it again.")) }}
+    {{ ui.post_button(_("Return to draft"), url_for("console.bulletins.unschedule_revision", revision_id=revision.id), variant, "pen", _("This bulletin will not appear until you publish or schedule it again.")) }}
   {% elif revision == status.current and status.state == "valid" %}
-    {{ ui.post_button(_("Amend"), url_for(".drafts.open_amendment"), variant, "pen") }}
+    {{ ui.post_button(_("Amend"), url_for("console.bulletins.drafts.open_amendment"), variant, "pen") }}
   {% endif %}
 {% endmacro %}
 
