@@ -35,7 +35,7 @@ test('a previewed sector is built and offered in the app', async ({ page }) => {
   await expect(page.getByText('The build is finished')).toBeVisible();
   // The API caches its responses for a few seconds.
   await expect.poll(async () => (await page.request.get('/sectors')).text()).toContain('corner');
-  await openApp(page, { path: 'offline' });
+  await openApp(page, { path: 'offline-maps' });
   await expect(page.getByText(MARKUP)).toBeVisible();
 
   await page.goto('/console/sectors/corner');

@@ -1,14 +1,14 @@
 {# Shared by the sector, ATES and terrain pages. #}
 {% import "console/ui.html" as ui %}
 
-{% macro tabs() -%}
+{% macro tabs(current_endpoint=request.endpoint) -%}
   <nav class="tabs" aria-label="{{ _('Sectors and ATES') }}">
     {% for endpoint, label in [
       ("console.sectors.show_sectors", _("Sectors")),
       ("console.ates.show_areas", _("ATES zones")),
       ("console.terrain.show_terrain", _("Terrain")),
     ] %}
-      <a href="{{ url_for(endpoint) }}" {% if request.endpoint == endpoint %}aria-current="page"{% endif %}>{{ label }}</a>
+      <a href="{{ url_for(endpoint) }}" {% if endpoint == current_endpoint %}aria-current="page"{% endif %}>{{ label }}</a>
     {% endfor %}
   </nav>
 {%- endmacro %}
@@ -29,7 +29,7 @@
           {% for build in builds %}
             <li>
               <div class="grow">
-                <p class="truncate"><a href="{{ url_for('console.terrain.show_build', build_id=build.id) }}">{{ build.file_name }}</a></p>
+                <div class="truncate"><a href="{{ url_for('console.terrain.show_build', build_id=build.id) }}">{{ build.file_name }}</a></div>
                 <p class="hint">{{ build.requested_at | format_instant }}</p>
               </div>
               {{ build_status(build) }}
