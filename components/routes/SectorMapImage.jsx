@@ -49,7 +49,14 @@ function MapLayers({ size, sector, routes = [], focusedRoute, isThumbnail = fals
 
   return (
     <>
-      {url && <StoredImage url={url} contentFit="fill" style={[styles.layer, imageFrame]} />}
+      {url && (
+        <StoredImage
+          url={url}
+          fallback={null}
+          contentFit="fill"
+          style={[styles.layer, imageFrame]}
+        />
+      )}
       <Svg width={size.width} height={size.height} style={styles.layer}>
         {routes
           .filter((route) => route !== focusedRoute)
