@@ -30,9 +30,19 @@ function renderListItem({ key, index }, children, [list]) {
   );
 }
 
+function renderCell({ key, index }, children) {
+  return (
+    <View key={key} style={[styles.cell, index === 0 && styles.firstCell]}>
+      {children}
+    </View>
+  );
+}
+
 const STATIC_RULES = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderHeading])),
   list_item: renderListItem,
+  th: renderCell,
+  td: renderCell,
   // The library's rule breaks the line, unlike CommonMark and the console's preview.
   softbreak: () => ' ',
 };

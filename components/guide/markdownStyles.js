@@ -10,7 +10,6 @@ const CODE_BLOCK = {
   borderRadius: RADII.thumbnail,
   backgroundColor: COLORS.background,
 };
-const CELL = { ...TEXT_STYLES.body, flex: 1, paddingHorizontal: 12, paddingVertical: 9 };
 
 /** Keys in snake case are the node types of react-native-markdown-display. */
 export const markdownStyles = StyleSheet.create({
@@ -53,6 +52,8 @@ export const markdownStyles = StyleSheet.create({
   },
   thead: { backgroundColor: COLORS.surfaceDark },
   tr: { flexDirection: 'row', borderBottomWidth: 2, borderColor: COLORS.surface },
-  th: { ...CELL, color: COLORS.textOnDark, fontFamily: FONTS.bold },
-  td: CELL,
+  th: { ...TEXT_STYLES.body, color: COLORS.textOnDark, fontFamily: FONTS.bold },
+  td: TEXT_STYLES.body,
+  cell: { flex: 3, paddingRight: 12, paddingVertical: 9 },
+  firstCell: { flex: 2, paddingLeft: 12 },
 });

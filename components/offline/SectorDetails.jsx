@@ -12,8 +12,6 @@ import Icon from '../ui/Icon';
 import ProgressBar from '../ui/ProgressBar';
 import { CARD_STATES } from './cardStates';
 
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
-
 const getPercent = (progress) => Math.floor(progress * 100);
 
 function hasSamePercentAndState(firstDownload, secondDownload) {
@@ -50,10 +48,11 @@ export default function SectorDetails({ sector, stateName }) {
         percent: getPercent(download.progress),
       });
     }
-    return joinParts([
+    const parts = [
       sector.route_ids && t('offline.routeCount', { count: sector.route_ids.length }),
       download.sizeBytes > 0 && formatBytes(download.sizeBytes),
-    ]);
+    ];
+    return parts.filter(Boolean).join(' · ');
   }
 
   return (
@@ -78,10 +77,9 @@ export default function SectorDetails({ sector, stateName }) {
         <View style={styles.status}>
           {status.icon && <Icon icon={status.icon} size={12} color={status.color} />}
           <AppText variant="captionBold" color={status.color} style={styles.statusText}>
-            {joinParts([
-              t(`offline.status.${stateName}`),
-              hasUpdate && download.updateBytes > 0 && formatBytes(download.updateBytes),
-            ])}
+            {hasUpdate && download.updateBytes > 0
+              ? t('offline.updateSize', { size: formatBytes(download.updateBytes) })
+              : t(`offline.status.${stateName}`)}
           </AppText>
         </View>
       )}

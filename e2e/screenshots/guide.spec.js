@@ -8,7 +8,7 @@ function capturePath(name, path, textKey, options) {
     async ({ page, t, openScreen }) => {
       await openScreen({ path });
       await page
-        .getByText(t(textKey, { minutes: 1 }))
+        .getByText(t(textKey, { minutes: 1 }), { exact: true })
         .first()
         .waitFor();
     },
@@ -42,7 +42,7 @@ for (const [name, query] of Object.entries({
 
 captureState('guide-cached', async ({ page, t, openScreen }) => {
   await openScreen({ path: 'guide/pages/terrain_exposure-scale' });
-  await page.getByText(t('guide.next')).first().waitFor();
+  await page.getByText(t('guide.next'), { exact: true }).waitFor();
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await openScreen({ path: 'guide', switchValues: { isOffline: true } });
   await page.getByText(t('guide.continueReading')).waitFor();

@@ -68,7 +68,7 @@ captureState(
       manifest.files.push({ key: 'new.webp', size_bytes: 200_000, md5: '' });
     });
     await openScreen({ path: PATH, switchValues: { clockOffsetMs: 20 * 60_000 } });
-    await page.getByText(`${t('offline.status.updateAvailable')} ·`).waitFor();
+    await page.getByText(t('offline.status.updateAvailable')).filter({ hasText: /\d/ }).waitFor();
     await page.route(ARCHIVE_URL, () => {});
     await pressAction(context, 'download', 'Mont Borée');
     await pressAction(context, 'download', 'Mont Noroît');
@@ -108,6 +108,7 @@ captureState('offline-maps-no-space', async (context) => {
 
 captureState('offline-maps-options', async (context) => {
   await saveSectors(context, ['Grands Cirques']);
+  await context.page.reload();
   await context.page.getByText('Grands Cirques', { exact: true }).click();
 });
 

@@ -50,7 +50,7 @@ export default function GuideChapterScreen({ navigation, route }) {
 
   return (
     <ResourceScreen title={t('guide.title')} resourceNames={['guide']}>
-      <ResourceView resourceName="guide" skeletonHeights={[170, 320]}>
+      <ResourceView resourceName="guide" skeletonHeights={[190, 360]}>
         {renderChapter}
       </ResourceView>
     </ResourceScreen>

@@ -61,7 +61,7 @@ export default function GuidePageScreen({ navigation, route }) {
       resourceNames={['guide']}
       contentContainerStyle={page && styles.page}
     >
-      <ResourceView resourceName="guide" skeletonHeights={[64, 220, 160]}>
+      <ResourceView resourceName="guide" skeletonHeights={[72, 220, 160]}>
         {renderPage}
       </ResourceView>
     </ResourceScreen>

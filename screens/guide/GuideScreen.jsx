@@ -24,7 +24,7 @@ export default function GuideScreen() {
   }
   return (
     <ResourceScreen title={t('guide.title')} resourceNames={['guide']}>
-      <ResourceView resourceName="guide" skeletonHeights={[48, 170, 320]}>
+      <ResourceView resourceName="guide" skeletonHeights={[190, 360]}>
         {() => (
           <MessageState
             icon={faBookOpen}

@@ -4,12 +4,7 @@ import { DownloadError } from '../../domain/downloadError';
 import { selectResource } from '../resources/selectors';
 import { refreshResources } from '../resources/thunks';
 import { fetchManifest } from './manifests';
-import {
-  selectIsTextMissing,
-  selectSavedSector,
-  selectSectorDownload,
-  TEXT_RESOURCE_NAMES,
-} from './selectors';
+import { selectIsTextMissing, selectSavedSector, TEXT_RESOURCE_NAMES } from './selectors';
 import { failRequest, setActiveSector, setRequestManifest } from './slice';
 import { commitSector, persistSector } from './storage';
 import { transferMissingFiles } from './transfer';
@@ -57,9 +52,8 @@ function runAttempt(sectorId, signal) {
  * queued. Each attempt reads the manifest again, which recovers from a rebuild on the server.
  */
 function runAttempts(sectorId, signal) {
-  return async (dispatch, getState) => {
-    let retryCount = 0;
-    let maxReceivedBytes = 0;
+  return async (dispatch) => {
+    const retryCounts = new Map();
     while (!signal.aborted) {
       try {
         await dispatch(runAttempt(sectorId, signal));
@@ -69,15 +63,11 @@ function runAttempts(sectorId, signal) {
         const reason = error instanceof DownloadError ? error.reason : 'storage';
         if (reason === 'connection' || signal.aborted) return null;
 
-        // Sporadic errors must not fail a long download that makes progress.
-        const { receivedBytes } = selectSectorDownload(getState(), sectorId);
-        if (receivedBytes > maxReceivedBytes) {
-          maxReceivedBytes = receivedBytes;
-          retryCount = 0;
-        }
+        // Counted per range, so that sporadic errors do not add up in a long download.
+        const retryCount = retryCounts.get(error.rangeKey) ?? 0;
         if (reason === 'storage' || retryCount === RETRY_DELAYS_MS.length) return reason;
         await waitUnlessAborted(waitForDelay(RETRY_DELAYS_MS[retryCount]), signal);
-        retryCount += 1;
+        retryCounts.set(error.rangeKey, retryCount + 1);
       }
     }
     return null;

@@ -29,7 +29,7 @@ export const selectSavedSectors = (state) => state.downloads.savedSectors;
 export const selectRequests = (state) => state.downloads.requests;
 export const selectActiveSectorId = (state) => state.downloads.activeSectorId;
 export const selectStoredSizes = (state) => state.downloads.storedSizes;
-const selectPartialSizes = (state) => state.downloads.partialSizes;
+export const selectPartialSizes = (state) => state.downloads.partialSizes;
 
 export const selectSavedSector = (state, sectorId) => selectSavedSectors(state)[sectorId] ?? null;
 export const selectRequest = (state, sectorId) => selectRequests(state)[sectorId] ?? null;

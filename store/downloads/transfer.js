@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { DownloadError } from '../../domain/downloadError';
 import { getPartialPath, getStoredPath, listMissingFiles } from '../../domain/downloads';
-import { selectStoredSizes } from './selectors';
+import { selectPartialSizes, selectStoredSizes } from './selectors';
 import { addStoredFile, removeFiles, setPartialSize } from './slice';
 
 const MAX_CONCURRENT_TRANSFER_COUNT = 4;
@@ -37,20 +37,23 @@ function transferFile({ key, size_bytes: sizeBytes, md5: expectedMd5 }, signal) 
 }
 
 /**
- * After an error no further file starts. Rejects with the first error once the running transfers
- * have ended, so nothing is written afterwards.
+ * After an error no further file starts. Rejects once the running transfers have ended, so nothing
+ * is written afterwards. The error's `rangeKey` identifies the file and the offset requested.
  */
 export function transferMissingFiles(manifest, signal) {
   return async (dispatch, getState) => {
+    const startOffsets = selectPartialSizes(getState());
     // Largest first: the round trips of the small files then overlap the archives' transfer.
     const missingFiles = listMissingFiles(manifest, selectStoredSizes(getState())).sort(
       (first, second) => second.size_bytes - first.size_bytes,
     );
-    const errors = [];
+    const errorsByKey = new Map();
     await pLimit(MAX_CONCURRENT_TRANSFER_COUNT).map(missingFiles, async (file) => {
-      if (errors.length > 0) return;
-      await dispatch(transferFile(file, signal)).catch((error) => errors.push(error));
+      if (errorsByKey.size > 0) return;
+      await dispatch(transferFile(file, signal)).catch((error) => errorsByKey.set(file.key, error));
     });
-    if (errors.length > 0) throw errors[0];
+    if (errorsByKey.size === 0) return;
+    const { key } = missingFiles.find((file) => errorsByKey.has(file.key));
+    throw Object.assign(errorsByKey.get(key), { rangeKey: `${key}:${startOffsets[key] ?? 0}` });
   };
 }

@@ -130,6 +130,27 @@ describe('after an error', () => {
     expect(await phone.listPartialSizes()).toEqual({});
   });
 
+  it('fails at the third error of one file, although other files arrive', async () => {
+    const faultyKey = 'grands-cirques-slope.pmtiles';
+    const phone = await downloadWithFault('serverError', [faultyKey]);
+
+    await advanceTime(ALL_RETRIES_DURATION_MS);
+
+    expect(phone.takeFileRequests().filter(({ key }) => key === faultyKey)).toHaveLength(3);
+  });
+
+  it('completes although the first request for each file fails', async () => {
+    const phone = await launchPhone([SECTOR]);
+    const unrequestedKeys = new Set(Object.keys(SECTOR.contents));
+    phone.fileServer.selectFault = ({ key }) =>
+      unrequestedKeys.delete(key) ? 'serverError' : undefined;
+
+    await phone.download();
+    await advanceTime(ALL_RETRIES_DURATION_MS);
+
+    expect(phone.getDownload().status).toBe('ready');
+  });
+
   it('recovers from one server error by itself', async () => {
     const phone = await downloadWithFault('serverError');
     removeFault(phone);
