@@ -31,7 +31,7 @@ def import_sector_file(path: Path, dry_run: bool) -> None:
 @cli.command("delete")
 @click.argument("sector_id", metavar="ID")
 def delete_sector_by_id(sector_id: str) -> None:
-    """Delete a sector that has no routes."""
+    """Delete a sector that has no routes, with its closures."""
     with open_transaction():
         name = delete_sector(sector_id).name
     click.echo(f"Deleted {name}.")

@@ -1,5 +1,6 @@
 """Reads sectors from a geodata file."""
 
+import unicodedata
 from collections.abc import Iterable
 from itertools import combinations
 from pathlib import PurePath
@@ -53,6 +54,8 @@ def _parse_sector(feature: Feature, number: int, default_name: str) -> Sector:
             number=number,
             limit=MAX_NAME_LENGTH,
         )
+    if any(unicodedata.category(character) in ("Cc", "Cs") for character in name):
+        raise InputError("The name of polygon %(number)s has a control character.", number=number)
     west, south, east, north = shapely.total_bounds(feature.polygons).round(6).tolist()
     if west == east or south == north:
         raise InputError("The sector “%(name)s” has no area.", name=name)

@@ -93,6 +93,7 @@ def test_outline_that_cuts_off_a_route_is_refused(import_features):
     ("feature", "expected_message"),
     [
         (build_rectangle_feature(), "Polygon 2 needs a name"),
+        (build_rectangle_feature(name="West\0"), "polygon 2 has a control character"),
         (build_rectangle_feature(name="east"), "Two sectors have the name “east”"),
         (build_rectangle_feature(id="east", name="West"), "Two sectors have the id “east”"),
         (build_rectangle_feature([1, 42, 2, 43], name="Far"), "“Far” is outside the range"),

@@ -7,7 +7,7 @@
 {% block head %}{{ map.assets() }}{% endblock %}
 {% block actions %}
   {% if not manifest.route_ids %}
-    {{ ui.post_button(_("Delete"), url_for(".delete_sector", sector_id=sector.id), confirm=_("Skiers will no longer be able to download this sector.")) }}
+    {{ ui.post_button(_("Delete"), url_for(".delete_sector", sector_id=sector.id), confirm=_("Skiers will no longer be able to download this sector. Its closures are deleted too.")) }}
   {% endif %}
   {{ ui.button(_("Save"), form="form") }}
 {% endblock %}
