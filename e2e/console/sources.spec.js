@@ -56,7 +56,7 @@ test('a station whose settings the test corrected appears in the app', async ({ 
   await clickButton(page, 'Test');
   await expect(page.locator('#preview')).toContainText('Set the logger’s UTC offset.');
   await page.getByLabel('UTC offset').fill('-5');
-  await page.getByLabel('Snow depth Column').fill('SR50_Depth');
+  await page.getByRole('combobox', { name: 'Snow depth Column' }).fill('SR50_Depth');
   await clickButton(page, 'Test');
   await expect(page.getByText('Column SR50_Depth, read in m')).toBeVisible();
   await clickButton(page, 'Save');
