@@ -31,7 +31,7 @@ export default function CoverCard({ image, label, title, onPress }) {
         <AppText
           variant="title"
           color="textOnDark"
-          maxFontSizeMultiplier={1.5}
+
           style={styles.title}
         >
           {title}
@@ -43,7 +43,7 @@ export default function CoverCard({ image, label, title, onPress }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden', borderRadius: RADII.hero },
-  gradient: { height: 128 },
+  gradient: { height: 112 },
   // A constant shade keeps the contrast on snow, whatever the height of the text.
   text: { paddingHorizontal: 18, paddingBottom: 14, backgroundColor: COLORS.photoLabel },
   title: { fontSize: 28, lineHeight: 32 },

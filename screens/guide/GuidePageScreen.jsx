@@ -33,7 +33,7 @@ export default function GuidePageScreen({ navigation, route }) {
     if (!page) return <MissingPageState />;
     return (
       <>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="display">
           {localizeField(page, 'title')}
         </AppText>
         <GuideMarkdown body={localizeField(page, 'body')} images={page.images} query={query} />
