@@ -29,12 +29,10 @@ export function createRelativeTimeFormatters({ t, formatters, nowMs, today, time
     return key ? t(`conditions.time.${key}`) : null;
   }
 
-  /** "Wed Jan 13" or "March 1, 2026". */
+  /** "Wed Jan 13", which does not wrap, or "March 1, 2026". */
   function formatAbsoluteDate(date) {
-    return formatCalendarDate(
-      date,
-      getDayDistance(date) > MAX_DAYS_WITHOUT_YEAR ? 'long' : 'short',
-    );
+    if (getDayDistance(date) > MAX_DAYS_WITHOUT_YEAR) return formatCalendarDate(date, 'long');
+    return formatCalendarDate(date).replaceAll(' ', '\u00A0');
   }
 
   /** "Today", "Fri 15" or "Mar 1". */

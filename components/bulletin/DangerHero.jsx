@@ -81,9 +81,7 @@ function HeroNotice({ icon, title, message }) {
     <View accessible role="alert" style={styles.notice}>
       <Icon icon={icon} size={20} />
       <View style={styles.noticeText}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.6}>
-          {title}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         {Boolean(message) && <AppText variant="caption">{message}</AppText>}
       </View>
     </View>

@@ -14,6 +14,9 @@ import DangerSheet from './DangerSheet';
 import { describeBandRating, getRatingName } from './dangerText';
 import MountainBand from './MountainBand';
 
+// Their names take several lines beside the mountain, which would stretch it.
+const SEASONAL_REASONS = ['early_season', 'spring'];
+
 const VARIANTS = {
   light: { labelColor: 'textSecondary', nameColor: 'text', borderColor: COLORS.border },
   dark: {
@@ -29,6 +32,7 @@ export default function DangerRatings({ day, isOnDark = false }) {
   const isLargeText = useIsLargeText();
   const [explainedBand, setExplainedBand] = useState(null);
   const { labelColor, nameColor, borderColor } = VARIANTS[isOnDark ? 'dark' : 'light'];
+  const isSeasonal = BANDS.some((band) => SEASONAL_REASONS.includes(day[`${band}_reason`]));
 
   return (
     <View>
@@ -40,7 +44,7 @@ export default function DangerRatings({ day, isOnDark = false }) {
           onPress={() => setExplainedBand(band)}
           style={styles.row}
         >
-          {isLargeText ? (
+          {isLargeText || isSeasonal ? (
             <DangerBadge variant="large" rating={day[band]} isOnDark={isOnDark} />
           ) : (
             <MountainBand band={band} rating={day[band]} isOnDark={isOnDark} />

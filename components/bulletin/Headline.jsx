@@ -15,7 +15,7 @@ export default function Headline({ text, color, bodyLineCount }) {
   return (
     <View style={styles.headline}>
       {hasTitle && (
-        <AppText variant="title" color={color} maxFontSizeMultiplier={1.6}>
+        <AppText variant="title" color={color}>
           {paragraphs[0]}
         </AppText>
       )}

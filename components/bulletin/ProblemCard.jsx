@@ -39,7 +39,7 @@ export default function ProblemCard({ problem, number, outlinedCells, dashedCell
             {number}
           </AppText>
         </View>
-        <AppText variant="title" maxFontSizeMultiplier={1.6} style={styles.name}>
+        <AppText variant="title" style={styles.name}>
           {name}
         </AppText>
         <Icon icon={faCircleInfo} size={18} color="iconMuted" />

@@ -15,9 +15,7 @@ export default function SpecialWarning({ title, message }) {
         <Icon icon={faTriangleExclamation} size={22} color="textOnDark" />
       </View>
       <View style={styles.text}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.6}>
-          {title}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         <AppText>{message}</AppText>
       </View>
     </Card>

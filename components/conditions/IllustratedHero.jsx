@@ -11,23 +11,23 @@ export default function IllustratedHero({ color, illustration, label, figure, he
   const isLargeText = useIsLargeText();
   return (
     <Card accessible variant="hero" style={[styles.card, { backgroundColor: color }]}>
+      <AppText variant="label" color="textOnDark">
+        {label}
+      </AppText>
       <View style={styles.row}>
         <View style={styles.titles}>
-          <AppText variant="label" color="textOnDark">
-            {label}
-          </AppText>
           {Boolean(figure) && (
             <AppText color="textOnDark" maxFontSizeMultiplier={1.3} style={styles.figure}>
               {figure}
             </AppText>
           )}
           {Boolean(headline) && (
-            <AppText variant="title" color="textOnDark" maxFontSizeMultiplier={1.6}>
+            <AppText variant="title" color="textOnDark">
               {headline}
             </AppText>
           )}
         </View>
-        {!isLargeText && <LineIllustration paths={illustration} width={104} />}
+        {!isLargeText && <LineIllustration paths={illustration} width={100} />}
       </View>
       {Boolean(text) && <AppText color="textOnDark">{text}</AppText>}
     </Card>
@@ -37,6 +37,6 @@ export default function IllustratedHero({ color, illustration, label, figure, he
 const styles = StyleSheet.create({
   card: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  titles: { flex: 1, gap: 3 },
+  titles: { flex: 1 },
   figure: { fontFamily: FONTS.display, fontSize: 56, lineHeight: 66 },
 });

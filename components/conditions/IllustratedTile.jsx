@@ -40,7 +40,7 @@ export default function IllustratedTile({ topic, title, summary, warning, screen
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingTop: 54, paddingBottom: 12, paddingRight: 8 },
+  tile: { flexGrow: 1, paddingTop: 58, paddingBottom: 12, paddingRight: 8 },
   warning: {
     position: 'absolute',
     top: 12,

@@ -26,7 +26,7 @@ export default function ReportContent({ report }) {
   return (
     <>
       <ReportTypeChip type={report.type} />
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="display">
         {report.title}
       </AppText>
       <ReportPhotos report={report} />

@@ -83,7 +83,7 @@ captureState('station-readout', async (context) => {
 
 captureState('webcam-history', async (context) => {
   await openContent(context, SCREENS.webcam);
-  await dragAcross(context.page, context.page.getByRole('slider'), 0.35);
+  await dragAcross(context.page, context.page.getByRole('slider'), 0.12);
 });
 
 captureState('weather-warning', async (context) => {

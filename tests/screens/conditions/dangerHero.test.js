@@ -98,9 +98,15 @@ it.each([
 });
 
 it('keeps the other bands unrated when only the alpine band is rated', async () => {
-  await renderHero({ days: [buildDay('2027-01-13', [3, 'no_rating', 'early_season'])] });
+  await renderHero({ days: [buildDay('2027-01-13', [3, 'no_rating', 'no_rating'])] });
 
   expect(getBandColors()).toEqual(['#F7941E', '#E3E8ED', '#E3E8ED']);
+});
+
+it('names the reason for an unrated band', async () => {
+  await renderHero({ days: [buildDay('2027-01-13', [3, 'spring', 'early_season'])] });
+
+  expect(screen.getByLabelText('Treeline: Spring conditions')).toBeOnTheScreen();
   expect(screen.getByLabelText('Below treeline: Early season')).toBeOnTheScreen();
 });
 
