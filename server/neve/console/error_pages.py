@@ -36,7 +36,7 @@ def register_error_pages(app: Flask) -> None:
 def handle_http_error(error: HTTPException) -> Response:
     if not is_console_path(request.path):
         return api_errors.handle_http_error(error)
-    if isinstance(error, Unauthorized) and request.method == "GET" and not _is_script_request():
+    if isinstance(error, Unauthorized) and request.method == "GET" and not is_script_request():
         next_path = request.full_path.removesuffix("?")
         return redirect(url_for("console.editors.login.sign_in", next=next_path))
     status = 401 if isinstance(error, CSRFError) else error.code or 500
@@ -54,12 +54,12 @@ def handle_input_error(error: InputError) -> Response:
     return _render_error_page(422, translate_error(error))
 
 
-def _is_script_request() -> bool:
+def is_script_request() -> bool:
     return request.headers.get("X-Requested-With") == "fetch"
 
 
 def _render_error_page(status: int, message: str) -> Response:
-    if _is_script_request():
+    if is_script_request():
         return make_response({"message": message}, status)
     page = render_template(
         "console/error.html", status=status, message=message, typed_texts=_list_typed_texts()

@@ -9,7 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from neve.console import labels
 from neve.console.config import URL_PREFIX, load_console_config
-from neve.console.error_pages import handle_input_error, register_error_pages
+from neve.console.error_pages import handle_input_error, is_script_request, register_error_pages
 from neve.console.formatting import TEMPLATE_FILTERS
 from neve.console.i18n import LANGUAGE_NAMES, get_language, init_i18n, translate_error
 from neve.console.live import init_live_updates
@@ -71,6 +71,7 @@ def _init_templates(app: Flask) -> None:
         generate_csrf=generate_csrf,
         get_asset_url=get_asset_url,
         get_language=get_language,
+        is_script_request=is_script_request,
         ASPECT_LABELS=labels.ASPECT_LABELS,
         ATES_LABELS=labels.ATES_LABELS,
         BAND_LABELS=labels.BAND_LABELS,

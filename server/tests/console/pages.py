@@ -12,7 +12,8 @@ def parse_page(response):
 
 
 def list_texts(response, selector):
-    return [" ".join(element.text.split()) for element in parse_page(response).select(selector)]
+    elements = parse_page(response).select(f":is({selector}):not(template *)")
+    return [" ".join(element.text.split()) for element in elements]
 
 
 def list_errors(response):
@@ -24,19 +25,6 @@ def list_errors(response):
 def get_field_value(response, name):
     element = parse_page(response).select_one(f'main [name="{name}"]')
     return element.text.lstrip("\r\n") if element.name == "textarea" else element.get("value")
-
-
-def read_form(response):
-    """Return what a browser would submit for the text inputs and selects of the page's form."""
-    form = parse_page(response).select_one("#form")
-    for template in form.select("template"):
-        template.decompose()
-    inputs = form.select("input[name]:not([type=checkbox], [type=radio], [type=file])")
-    return {
-        **{element["name"]: element.get("value", "") for element in inputs},
-        **{element["name"]: element.text.lstrip("\r\n") for element in form.select("textarea")},
-        **{option.parent["name"]: option["value"] for option in form.select("[selected]")},
-    }
 
 
 def list_audit_messages():

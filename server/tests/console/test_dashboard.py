@@ -65,3 +65,11 @@ def test_every_link_of_an_empty_dashboard_opens_a_page(administrator_client):
 
     assert "/console/terrain/" in statuses
     assert {url: status for url, status in statuses.items() if status != 200} == {}
+
+
+def test_live_refresh_leaves_a_message_for_the_next_page(console_client):
+    console_client.post("/console/account/", data={"name": "Test Editor", "mail_language": "en"})
+
+    console_client.get("/console/", headers={"X-Requested-With": "fetch"})
+
+    assert read_dashboard(console_client, ".notice-success") == ["Your account is saved."]

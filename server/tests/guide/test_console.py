@@ -2,9 +2,10 @@ import pytest
 
 from neve.extensions import db
 from neve.guide.service import create_chapter
-from tests.console.pages import get_field_value, list_audit_messages, list_errors, read_form
+from tests.console.pages import get_field_value, list_audit_messages, list_errors
 from tests.guide.builders import create_guide_page
 from tests.photos.builders import create_photo
+from tests.support.forms import read_form_values, submit_form
 
 EDIT_URL = "/console/guide/pages/access/edit"
 NEW_URL = "/console/guide/pages/new?chapter=welcome"
@@ -16,10 +17,6 @@ def guide(app):
     create_guide_page(page.chapter, title_en="Huts")
     create_chapter("Sécurité", "Safety")
     db.session.commit()
-
-
-def submit_form(client, url, **changes):
-    return client.post(url, data=read_form(client.get(url)) | changes)
 
 
 def list_pages(client, *names):
@@ -86,7 +83,7 @@ def test_external_image_is_refused_and_the_text_is_kept(console_client):
 
 
 def test_conflicting_save_is_refused_and_keeps_both_texts(console_client):
-    fields = read_form(console_client.get(EDIT_URL))
+    fields = read_form_values(console_client.get(EDIT_URL))
     submit_form(console_client, EDIT_URL, body_en="By train.")
 
     response = console_client.post(EDIT_URL, data=fields | {"body_en": "By bus."})
@@ -98,7 +95,7 @@ def test_conflicting_save_is_refused_and_keeps_both_texts(console_client):
 def test_second_save_after_a_conflict_replaces_the_other_version(console_client):
     response = submit_form(console_client, EDIT_URL, version="old", body_en="By bus.")
 
-    console_client.post(EDIT_URL, data=read_form(response))
+    console_client.post(EDIT_URL, data=read_form_values(response))
 
     assert list_pages(console_client, "body_en")[0] == ("By bus.",)
 

@@ -4,11 +4,11 @@ import pytest
 from shapely import box
 
 from neve.mountain_range.commands import cli
-from tests.console.pages import read_form
 from tests.maps.builders import create_range_map
 from tests.mountain_range.builders import build_range_settings
 from tests.routes.builders import import_route
 from tests.sectors.builders import create_sector
+from tests.support.forms import submit_form
 
 
 @pytest.fixture(autouse=True)
@@ -19,10 +19,7 @@ def route(mountain_range):
 
 
 def test_bands_saved_in_the_console_change_the_cells_of_a_route(console_client):
-    fields = read_form(console_client.get("/console/range/"))
-    bands = {"treeline_elevation_m": "500", "alpine_elevation_m": "600"}
-
-    console_client.post("/console/range/", data=fields | bands)
+    submit_form(console_client, "/console/range/", treeline_elevation_m=500, alpine_elevation_m=600)
 
     assert console_client.get("/routes").json["routes"][0]["cells"] == ["E_alpine"]
 

@@ -6,8 +6,9 @@ from shapely import box
 from shapely.geometry import mapping, shape
 
 from tests.console.fixtures import create_console_client
-from tests.console.pages import get_field_value, list_errors, list_texts, read_form
+from tests.console.pages import get_field_value, list_errors, list_texts
 from tests.mountain_range.builders import build_range_settings, create_range
+from tests.support.forms import read_form_values, submit_form
 
 URL = "/console/range/"
 AREA = mapping(box(-63.1, 48.5, -63.0, 48.6))
@@ -15,7 +16,7 @@ CONTACT = {"name_fr": "Patrouille", "name_en": "Patrol", "phone": "418 555-0142"
 
 
 def save_settings(client, changes):
-    return client.post(URL, data=read_form(client.get(URL)) | changes)
+    return submit_form(client, URL, **changes)
 
 
 def get_settings(client):
@@ -106,7 +107,7 @@ def test_pasted_telephone_number_becomes_plain_text(console_client):
 
 def test_removed_row_deletes_the_contact(console_client):
     create_range(emergency_contacts=[CONTACT])
-    fields = read_form(console_client.get(URL))
+    fields = read_form_values(console_client.get(URL))
     for name in build_contact_fields():
         del fields[name]
 
@@ -147,7 +148,7 @@ def test_forecast_area_can_return_to_the_whole_range(console_client):
 
 
 def test_save_over_a_newer_version_is_refused(console_client):
-    fields = read_form(console_client.get(URL))
+    fields = read_form_values(console_client.get(URL))
     create_range(emergency_contacts=[CONTACT])
 
     response = console_client.post(URL, data=fields)

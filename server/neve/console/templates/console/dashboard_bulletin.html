@@ -12,26 +12,7 @@
   </li>
 {% endmacro %}
 
-{% set current = status.latest_of_season %}
-{% if current %}
-  {{ ui.notice(_("This bulletin has expired. The app marks its ratings as out of date."), "error") if status.state == "expired" }}
-  {% call ui.card(class="bulletin-hero") %}
-    <div class="row row-between">
-      <p class="label">{{ display.bulletin_title(current) }}</p>
-      {{ display.state_chip(current, status) }}
-    </div>
-    <h2>{{ current.content | localize_field("headline") }}</h2>
-    {{ display.rating_table(current.content) }}
-    <div class="row row-between">
-      <p class="muted">{{ _("Valid until %(time)s", time=current.valid_until | format_instant) }}</p>
-      {{ ui.link_button(_("Read"), url_for("console.bulletins.show_revision", revision_id=current.id), "quiet", "eye") }}
-    </div>
-  {% endcall %}
-{% else %}
-  {% call ui.card() %}
-    {{ ui.empty_state("seedling", _("The season has ended")) if status.state == "season_ended" else ui.empty_state("triangle-exclamation", _("No bulletin in the app yet")) }}
-  {% endcall %}
-{% endif %}
+{% include "bulletins/current.html" %}
 
 {% if status.scheduled or drafts %}
   {% call ui.card(_("Not in the app yet")) %}

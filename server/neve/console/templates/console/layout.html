@@ -44,6 +44,9 @@
       <div class="actions">{% block actions %}{% endblock %}</div>
     </header>
     {% include "console/flashes.html" %}
+    <template id="outdated-template">
+      {{ ui.notice(_("This page has stopped updating, so it may be out of date. Reload it."), "error") }}
+    </template>
     {% block content %}{% endblock %}
   </main>
 </div>
