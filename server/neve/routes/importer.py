@@ -69,12 +69,16 @@ def _apply_lines(routes: list[Route], lines: list[RouteLine]) -> None:
                 _copy_line(route, line)
                 measure_route(route, model, mountain_range)
                 route.sector_id = _select_sector_id(route, line, sectors)
+            if route.sector_id is None:
+                route.is_published = False
 
 
 def _copy_line(route: Route, line: RouteLine) -> None:
-    # The stored ATES class describes the stored line, not other terrain.
-    if route.is_published and "ates" not in line.attributes:
-        route.is_published = is_nearby(route.geometry, line.simplified_geometry)
+    # The stored ATES class and edited cells describe the stored line, not other terrain.
+    if route.geometry and not is_nearby(route.geometry, line.simplified_geometry):
+        route.edited_cells = None
+        if "ates" not in line.attributes:
+            route.is_published = False
     route.geometry = line.simplified_geometry
     for column_name, value in line.attributes.items():
         setattr(route, column_name, value)

@@ -133,6 +133,20 @@ def test_line_moved_with_an_ates_class_stays_published():
     assert import_route(DISTANT_DESCENT, id="bowl", ates="complex").is_published
 
 
+def test_line_moved_to_other_terrain_regains_every_proposed_cell():
+    route = update_route(import_route(id="bowl"), edited_cells=["E_below"])
+
+    import_route(DISTANT_DESCENT, id="bowl")
+
+    assert route.cells == ["E_treeline", "E_below"]
+
+
+def test_line_moved_out_of_every_sector_becomes_a_draft():
+    import_route(id="bowl")
+
+    assert not import_route(DESCENT_OUTSIDE_SECTOR, id="bowl").is_published
+
+
 def test_simplifies_the_line():
     route = import_route([DESCENT[0], [-62.999, 48.550005], DESCENT[1]])
 
