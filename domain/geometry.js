@@ -26,14 +26,6 @@ export function getLineMidpoint(coordinates) {
   return ruler.along(coordinates, ruler.lineDistance(coordinates) / 2);
 }
 
-/** Returns a closed ring that approximates the circle of `radiusMeters` around `center`. */
-export function createCircleRing(center, radiusMeters, segmentCount = 48) {
-  const ruler = createRuler(center);
-  return Array.from({ length: segmentCount + 1 }, (_, index) =>
-    ruler.destination(center, radiusMeters, (360 * (index % segmentCount)) / segmentCount),
-  );
-}
-
 export function getLineBounds(coordinates) {
   return coordinates.reduce(
     ([west, south, east, north], [longitude, latitude]) => [

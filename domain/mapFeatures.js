@@ -1,8 +1,8 @@
 // The GeoJSON that the map page draws. A tappable feature has the properties `type` and `id`.
 
 import { isRouteClosed } from './closures';
-import { createFeature, createPointFeature, createPolygonFeature } from './geoJson';
-import { createCircleRing, getBoundsCenter, getLineMidpoint } from './geometry';
+import { createFeature, createPointFeature } from './geoJson';
+import { getBoundsCenter, getLineMidpoint } from './geometry';
 import { getLocalizedField } from './language';
 
 export function createAtesFeatures(ates) {
@@ -49,6 +49,8 @@ export function locateClosures(closures, routes, sectors) {
 
 export function createPositionFeatures(fix, quality) {
   if (!fix) return [];
-  const halo = createCircleRing(fix.point, fix.accuracyMeters ?? 0);
-  return [createPolygonFeature([halo], { quality }), createPointFeature(fix.point, { quality })];
+  const { point, accuracyMeters } = fix;
+  return [
+    createPointFeature(point, { quality, accuracyMeters: accuracyMeters ?? 0, latitude: point[1] }),
+  ];
 }

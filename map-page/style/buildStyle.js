@@ -6,7 +6,7 @@ import { getBoundsRing } from '../../domain/geometry';
 import { DEFAULT_DISPLAY } from './expressions';
 import { FONT_FACES } from './fonts';
 import { LINE_LABEL_LAYERS, POINT_LABEL_LAYERS } from './labelLayers';
-import { HALO_LAYERS, MARKER_LAYERS } from './markerLayers';
+import { MARKER_LAYERS } from './markerLayers';
 import { OVERLAY_LAYERS } from './overlayLayers';
 import { ROUTE_LINE_LAYERS, ROUTE_SYMBOL_LAYERS } from './routeLayers';
 import { GROUND_LAYERS, LINEWORK_LAYERS } from './topographyLayers';
@@ -79,7 +79,6 @@ export function buildStyle({ bounds, archives }, getTileUrl) {
       ...OVERLAY_LAYERS,
       ...LINEWORK_LAYERS,
       ...MASK_LAYERS,
-      ...HALO_LAYERS,
       ...ROUTE_LINE_LAYERS,
       ...LINE_LABEL_LAYERS,
       ...ROUTE_SYMBOL_LAYERS,

@@ -37,7 +37,7 @@ function drawDisc(context, radius, color) {
   context.fill();
 }
 
-function createMarkerImage({ radius, color, icon, ringWidth = 2 }) {
+function createMarkerImage({ radius, color, icon, iconColor = COLORS.surface, ringWidth = 2 }) {
   return {
     size: 2 * (radius + 4),
     draw(context) {
@@ -46,7 +46,7 @@ function createMarkerImage({ radius, color, icon, ringWidth = 2 }) {
       drawDisc(context, radius, COLORS.surface);
       context.restore();
       drawDisc(context, radius - ringWidth, color);
-      if (icon) drawIcon(context, icon, 14, COLORS.surface);
+      if (icon) drawIcon(context, icon, 14, iconColor);
     },
   };
 }
@@ -73,6 +73,12 @@ const IMAGES = {
   'arrow-ascent': createArrowImage(ROUTE_COLORS.ascent.line),
   'arrow-descent': createArrowImage(ROUTE_COLORS.descent.line),
   'arrow-dark': createArrowImage(COLORS.text),
+  closed: createMarkerImage({
+    radius: 9,
+    color: COLORS.surface,
+    icon: PIN_ICONS.closure,
+    iconColor: COLORS.text,
+  }),
   'pin-report': createPinImage(PIN_ICONS.report, TILE_COLORS.reports),
   'pin-webcam': createPinImage(PIN_ICONS.webcam, TILE_COLORS.webcams),
   'pin-station': createPinImage(PIN_ICONS.station, TILE_COLORS.stations),

@@ -10,6 +10,7 @@ import { NAME_FONT, TEXT_FONT } from './fonts';
 import { createVectorLayer } from './topographyLayers';
 
 const WATER_LABEL_COLOR = '#1B6696';
+const UNNAMED_MIN_ZOOM = 13;
 
 const NAME = [
   'coalesce',
@@ -46,10 +47,10 @@ function createPointOfInterestLayer(kind, { minzoom, textMinZoom, textSize }) {
   return createVectorLayer(kind, 'poi', {
     type: 'symbol',
     minzoom,
-    filter: hasKind(kind),
+    filter: ['all', hasKind(kind), ['any', ['has', 'name'], ['>=', ['zoom'], UNNAMED_MIN_ZOOM]]],
     layout: {
       'icon-image': kind,
-      'icon-padding': 4,
+      'icon-padding': kind === 'parking' ? 14 : 4,
       'symbol-sort-key': ['-', ['coalesce', ['get', 'ele'], 0]],
       'text-field': ['step', ['zoom'], '', textMinZoom, NAME_AND_ELEVATION],
       'text-font': NAME_FONT,

@@ -2,30 +2,41 @@ import { COLORS, MAP_COLORS } from '../../assets/styles/tokens';
 import { interpolateByZoom, isLayerShown, matchProperty } from './expressions';
 import { NAME_FONT } from './fonts';
 
-const IS_POINT = ['==', ['geometry-type'], 'Point'];
 const POSITION_COLOR = matchProperty('quality', { stale: COLORS.iconMuted }, MAP_COLORS.position);
 
-export const HALO_LAYERS = [
-  {
-    id: 'position-halo',
-    type: 'fill',
-    source: 'position',
-    filter: ['!', IS_POINT],
-    paint: {
-      'fill-color': POSITION_COLOR,
-      'fill-opacity': matchProperty('quality', { inaccurate: 0.12 }, 0.22),
-    },
-  },
-  {
-    id: 'position-halo-outline',
-    type: 'line',
-    source: 'position',
-    filter: ['!', IS_POINT],
-    paint: { 'line-color': POSITION_COLOR, 'line-opacity': 0.5 },
-  },
-];
+const EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 = 78_184;
+const LATITUDE_SCALE = ['cos', ['*', ['get', 'latitude'], Math.PI / 180]];
+
+function getHaloRadius(zoom) {
+  const metersPerPixel = ['*', EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 / 2 ** zoom, LATITUDE_SCALE];
+  return ['/', ['get', 'accuracyMeters'], metersPerPixel];
+}
 
 export const MARKER_LAYERS = [
+  // A polygon would be draped over the 3D surface, whose textures each fix would then redraw.
+  {
+    id: 'position-halo',
+    type: 'circle',
+    source: 'position',
+    paint: {
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        getHaloRadius(0),
+        20,
+        getHaloRadius(20),
+      ],
+      // A wide blue halo would pass for challenging terrain.
+      'circle-color': matchProperty('quality', { inaccurate: COLORS.surface }, POSITION_COLOR),
+      'circle-opacity': 0.25,
+      'circle-stroke-color': POSITION_COLOR,
+      'circle-stroke-opacity': 0.6,
+      'circle-stroke-width': 1,
+      'circle-pitch-alignment': 'map',
+    },
+  },
   {
     id: 'pin',
     type: 'symbol',
@@ -52,6 +63,9 @@ export const MARKER_LAYERS = [
       'text-size': 11.5,
       'text-max-width': 7.5,
       'text-line-height': 1.1,
+      // A closure's pin marks the same point.
+      'text-anchor': 'bottom',
+      'text-offset': [0, -1.6],
     },
     paint: { 'text-color': COLORS.textOnDark },
   },
@@ -65,7 +79,6 @@ export const MARKER_LAYERS = [
     id: 'position',
     type: 'symbol',
     source: 'position',
-    filter: IS_POINT,
     layout: {
       'icon-image': matchProperty('quality', { stale: 'stale-position' }, 'position'),
       'icon-allow-overlap': true,

@@ -9,6 +9,7 @@ import {
 } from './expressions';
 import { NAME_FONT } from './fonts';
 
+const DETAIL_ZOOM = 13;
 const LINE_WIDTHS_BY_ZOOM = [
   [9, 0.8],
   [12, 1.7],
@@ -16,12 +17,15 @@ const LINE_WIDTHS_BY_ZOOM = [
   [17, 4],
 ];
 const IS_SELECTED = ['==', ['get', 'id'], getDisplayValue('selectedRouteId')];
+const IS_CLOSED = ['to-boolean', ['get', 'isClosed']];
 const IS_KIND_SHOWN = isLayerShown('kind');
 
-/** The slope classes use the routes' own hues, so routes turn dark over them. */
+/** The slope classes use the routes' own hues, so routes turn dark over them. Closed ones are grey. */
 function getRouteColor(role) {
   return [
     'case',
+    IS_CLOSED,
+    COLORS.textSecondary,
     isOverlay('slope'),
     COLORS.text,
     hasKind('ascent'),
@@ -62,19 +66,20 @@ function createArrowLayer(id, filter, sizeFactor) {
     id,
     type: 'symbol',
     source: 'routes',
-    minzoom: 13.5,
-    filter,
+    minzoom: DETAIL_ZOOM,
+    filter: ['all', filter, ['!', IS_CLOSED]],
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 110,
       'icon-image': ['concat', 'arrow-', ['case', isOverlay('slope'), 'dark', ['get', 'kind']]],
-      'icon-size': interpolateByZoom([13.5, 0.75 * sizeFactor], [17, 1.1 * sizeFactor]),
+      'icon-size': interpolateByZoom([DETAIL_ZOOM, 0.75 * sizeFactor], [17, 1.1 * sizeFactor]),
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
     },
   };
 }
 
+const IS_SHOWN = ['any', IS_KIND_SHOWN, IS_SELECTED];
 const IS_UNSELECTED = ['all', IS_KIND_SHOWN, ['!', IS_SELECTED]];
 
 /** The selected route shows even when its kind is hidden. */
@@ -87,18 +92,32 @@ export const ROUTE_SYMBOL_LAYERS = [
   createArrowLayer('route-arrow', IS_UNSELECTED, 1),
   createArrowLayer('selected-route-arrow', IS_SELECTED, 1.45),
   {
+    id: 'route-closure',
+    type: 'symbol',
+    source: 'routes',
+    minzoom: 11.5,
+    filter: ['all', IS_SHOWN, IS_CLOSED],
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 110,
+      'icon-image': 'closed',
+      'icon-rotation-alignment': 'viewport',
+      'icon-padding': 8,
+    },
+  },
+  {
     id: 'route-label',
     type: 'symbol',
     source: 'routes',
-    minzoom: 13.5,
-    filter: ['any', IS_KIND_SHOWN, IS_SELECTED],
+    minzoom: DETAIL_ZOOM,
+    filter: IS_SHOWN,
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 320,
       'symbol-sort-key': ['case', IS_SELECTED, 0, 1],
       'text-field': ['get', 'name'],
       'text-font': NAME_FONT,
-      'text-size': interpolateByZoom([13.5, 10.5], [16, 12.5]),
+      'text-size': interpolateByZoom([DETAIL_ZOOM, 10.5], [16, 12.5]),
       'text-offset': [0, -1.15],
       'text-max-angle': 32,
       'text-pitch-alignment': 'viewport',

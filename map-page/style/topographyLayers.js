@@ -1,5 +1,6 @@
 import { MAP_COLORS } from '../../assets/styles/tokens';
-import { hasKind, interpolateByZoom, matchProperty } from './expressions';
+import { parseHexColor } from '../parseHexColor';
+import { hasKind, interpolateByZoom, isOverlay, matchProperty } from './expressions';
 
 const ROCK_COLOR = '#4A4440';
 const ROAD_CASING_COLOR = '#76828F';
@@ -25,6 +26,9 @@ const selectByContourClass = (indexValue, value) => [
   value,
 ];
 
+const formatShadowColor = (opacity) =>
+  `rgba(${parseHexColor(MAP_COLORS.shadow).join()},${opacity})`;
+
 function createRoadWidth(casingWidth) {
   const matchWidth = (major, minor) =>
     matchProperty('kind', { major: major + casingWidth }, minor + casingWidth);
@@ -49,9 +53,15 @@ export const GROUND_LAYERS = [
     paint: {
       'hillshade-method': 'igor',
       'hillshade-illumination-direction': 315,
-      'hillshade-exaggeration': interpolateByZoom([9, 0.55], [13, 0.45], [16, 0.3]),
-      'hillshade-shadow-color': MAP_COLORS.shadow,
-      'hillshade-highlight-color': 'rgba(255, 255, 255, 0.6)',
+      'hillshade-exaggeration': interpolateByZoom([9, 0.65], [13, 0.5], [16, 0.3]),
+      // Contours must stay legible in a shadow, which under an overlay must not pass for a class.
+      'hillshade-shadow-color': [
+        'case',
+        isOverlay('none'),
+        formatShadowColor(0.68),
+        formatShadowColor(0.5),
+      ],
+      'hillshade-highlight-color': 'rgba(255, 255, 255, 0.45)',
     },
   },
 ];
@@ -71,7 +81,7 @@ export const LINEWORK_LAYERS = [
       'line-opacity': interpolateByZoom(
         [9, 0.18],
         [12, selectByContourClass(0.45, 0.14)],
-        [14, selectByContourClass(0.6, 0.38)],
+        [14, selectByContourClass(0.68, 0.44)],
       ),
     },
   }),

@@ -1,5 +1,6 @@
 import { MAP_COLORS, SLOPE_CLASSES } from '../../assets/styles/tokens';
 import { isPointInBounds } from '../../domain/geometry';
+import { parseHexColor } from '../parseHexColor';
 import { locatePoint } from './tileGrid';
 
 const NO_SAMPLE = { elevationMeters: null, slopeMinDegrees: null };
@@ -36,7 +37,7 @@ function readSlopeClass(getPixel, x, y) {
   if (pixel[3] < 128) return 0;
   // A WebView's fingerprinting protection can add noise to the pixels of a canvas.
   const differences = SLOPE_PALETTE.map(({ color }) =>
-    Math.hypot(...color.match(/\w\w/g).map((hex, index) => parseInt(hex, 16) - pixel[index])),
+    Math.hypot(...parseHexColor(color).map((channel, index) => channel - pixel[index])),
   );
   return SLOPE_PALETTE[differences.indexOf(Math.min(...differences))].minDegrees;
 }

@@ -14,8 +14,7 @@ const POINT = locatePointNearRoute(200);
 const NEXT_POINT = locatePointNearRoute(300);
 
 const pressLocate = () => pressRole('button', 'Show my position');
-const getDot = ({ mapPage }) =>
-  mapPage.getFeatures('position').find(({ geometry }) => geometry.type === 'Point');
+const getDot = ({ mapPage }) => mapPage.getFeatures('position')[0];
 
 describe('locate', () => {
   it('opens the Paywall for a free user, without a permission prompt', async () => {
