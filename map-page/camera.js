@@ -60,11 +60,12 @@ function moveCamera(map, { bounds, padding, ...camera }) {
 
 function set3d(map, is3d) {
   map.setTerrain(is3d ? { source: 'terrain' } : null);
+  // An animation back to 2D could be interrupted by a touch, and leave the flat map tilted.
+  map.setMaxPitch(is3d ? MAX_PITCH_DEGREES : 0);
   if (is3d) map.touchPitch.enable();
   else map.touchPitch.disable();
   // A restored camera keeps its pitch.
-  const pitch = is3d ? map.getPitch() || PITCH_3D_DEGREES : 0;
-  if (pitch !== map.getPitch()) moveCamera(map, { pitch });
+  if (is3d && map.getPitch() === 0) moveCamera(map, { pitch: PITCH_3D_DEGREES });
 }
 
 /** Returns the listener of `followPoint`, whose payload is null outside follow mode. */

@@ -2,10 +2,11 @@ import { locateClosures } from '../../domain/mapFeatures';
 import { API_URL } from '../support/addresses';
 import { setSwitchValues } from '../support/app';
 import { getMapFrame, moveMap, projectPoint, waitForMapIdle } from '../support/mapPage';
+import { captureResourceStates } from '../support/resourceStates';
+import { CIRQUE_CAMERA, fetchSampleJson, SECTOR_EDGE_CAMERA } from '../support/sampleMap';
 import { captureState } from '../support/screenshots';
 
 const ROUTE_PATH = 'map?routeId=raven-couloir';
-const CIRQUE_CAMERA = { center: [-63.003, 48.6], zoom: 13.4 };
 const RIDGE_POINT = [-63.0095, 48.6066];
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
@@ -79,26 +80,26 @@ async function tapPoint(context, center) {
   await context.page.getByRole('dialog').waitFor();
 }
 
-async function fetchRecords(page, resourceName) {
-  return (await (await page.request.get(`${API_URL}/${resourceName}`)).json())[resourceName];
+async function fetchRecords(resourceName) {
+  return (await fetchSampleJson(`/${resourceName}`))[resourceName];
 }
 
 for (const pinType of ['report', 'webcam', 'station']) {
   captureState(`map-pin-${pinType}`, async (context) => {
-    const [{ point }] = await fetchRecords(context.page, `${pinType}s`);
+    const [{ point }] = await fetchRecords(`${pinType}s`);
     await tapPoint(context, point);
   });
 }
 
 captureState('map-pin-closure', async (context) => {
   const [closures, routes, sectors] = await Promise.all(
-    ['closures', 'routes', 'sectors'].map((name) => fetchRecords(context.page, name)),
+    ['closures', 'routes', 'sectors'].map((name) => fetchRecords(name)),
   );
   await tapPoint(context, locateClosures(closures, routes, sectors)[0].point);
 });
 
 captureState('map-chooser', async (context) => {
-  const routes = await fetchRecords(context.page, 'routes');
+  const routes = await fetchRecords('routes');
   // Raven Shoulder has the same runout.
   const { geometry } = routes.find(({ id }) => id === 'raven-bowl');
   await tapPoint(context, geometry.coordinates.at(-1));
@@ -125,7 +126,7 @@ async function leaveDownloadedSector(context) {
   await page.getByText(t('offline.status.ready'), { exact: true }).waitFor();
   await setSwitchValues(page, { isOffline: true });
   await page.reload();
-  await moveMap(await getMapFrame(page), { center: [-62.924, 48.59], zoom: 13.4 });
+  await moveMap(await getMapFrame(page), SECTOR_EDGE_CAMERA);
 }
 
 captureState('map-not-downloaded', leaveDownloadedSector);
@@ -140,6 +141,21 @@ captureState('map-ates-error', async (context) => {
   await openMap(context, { camera: CIRQUE_CAMERA });
 });
 
+captureState('map-weak-signal', async (context) => {
+  await context.page.route(`${API_URL}/files/*`, (route) => route.abort());
+  await openMap(context, { camera: CIRQUE_CAMERA });
+});
+
+captureState('map-failed', async ({ page, t, openScreen }) => {
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => {
+      throw new Error('Out of memory.');
+    };
+  });
+  await openScreen({ path: 'map' });
+  await page.getByText(t('map.failed.title')).waitFor();
+});
+
 captureState('map-unsupported', async ({ page, t, openScreen }) => {
   await page.addInitScript(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
@@ -148,21 +164,9 @@ captureState('map-unsupported', async ({ page, t, openScreen }) => {
   await page.getByText(t('map.unsupported.title')).waitFor();
 });
 
-captureState('map-loading', async ({ page, openScreen }) => {
-  await page.route(`${API_URL}/range`, () => {});
-  await openScreen({ path: 'map' });
-  await page.getByRole('progressbar').waitFor();
-});
-
-captureState('map-error', async ({ page, t, openScreen }) => {
-  await page.route(`${API_URL}/range`, (route) => route.abort());
-  await openScreen({ path: 'map' });
-  await page.getByText(t('common.loadError.title')).waitFor();
-});
-
-captureState('map-empty', async ({ page, t, openScreen }) => {
-  const json = { fetched_at: new Date().toISOString(), range: null };
-  await page.route(`${API_URL}/range`, (route) => route.fulfill({ json }));
-  await openScreen({ path: 'map' });
-  await page.getByText(t('map.empty.title')).waitFor();
+captureResourceStates('map', {
+  path: 'map',
+  apiPath: '/range',
+  emptyBody: { range: null },
+  emptyTitleKey: 'map.empty.title',
 });

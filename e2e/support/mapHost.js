@@ -25,6 +25,9 @@ export async function loadMapPage(page, readBytes, eventTarget = 'window') {
   });
   const pageLoad = new Promise((resolve) => channel.subscribe('pageLoaded', resolve));
 
+  page.on('pageerror', (error) => {
+    throw error;
+  });
   await page.exposeFunction('postToHost', channel.receiveText);
   await page.addInitScript(() => {
     window.ReactNativeWebView = { postMessage: (text) => window.postToHost(text) };

@@ -1,4 +1,4 @@
-// Reads and moves the map. `mapFrame` is the app preview's frame, or a page of openMapPage.
+// Reads and moves the map. `mapFrame` is the app preview's frame, or a page of loadMapPage.
 
 /* global mapPage */
 
@@ -42,4 +42,19 @@ export function listRenderedFeatures(mapFrame, layerId) {
 /** Resolves to the `{ x, y }` of a [longitude, latitude] point in the viewport. */
 export function projectPoint(mapFrame, point) {
   return mapFrame.evaluate((lngLat) => ({ ...mapPage.map.project(lngLat) }), point);
+}
+
+export async function countRenderedFeatures(mapFrame, layerId) {
+  return (await listRenderedFeatures(mapFrame, layerId)).length;
+}
+
+/** Resolves to the text, or the image's name, that a layout property has for each drawn symbol. */
+export function listRenderedSymbols(mapFrame, layerId, propertyName = 'text-field') {
+  return mapFrame.evaluate(
+    ([id, name]) =>
+      mapPage.map
+        .queryRenderedFeatures({ layers: [id] })
+        .map(({ layer }) => `${layer.layout[name]}`),
+    [layerId, propertyName],
+  );
 }

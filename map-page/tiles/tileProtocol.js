@@ -31,6 +31,7 @@ function parseTileUrl(url) {
  */
 export function serveTiles(map, channel, readTile) {
   const problemsByUrl = new Map();
+  const failedArchiveNames = new Set();
 
   function setProblem(url, problem) {
     problemsByUrl.set(url, problem);
@@ -48,21 +49,19 @@ export function serveTiles(map, channel, readTile) {
     clearTimeout(timeoutId);
     if (!data) {
       setProblem(url, 'missing');
+      failedArchiveNames.add(archiveName);
       throw Object.assign(new Error(`No "${archiveName}" archive has the tile.`), { status: 404 });
     }
     problemsByUrl.delete(url);
     return { data };
   }
 
+  // A refresh of single tiles would not reach the empty ones that MapLibre caches out of view.
   function retryMissingTiles() {
-    const requests = [...problemsByUrl.keys()].map(parseTileUrl);
     for (const [sourceId, archiveName] of Object.entries(ARCHIVE_NAMES_BY_SOURCE_ID)) {
-      const sourceRequests = requests.filter((request) => request.archiveName === archiveName);
-      map.refreshTiles(
-        sourceId,
-        sourceRequests.map(({ tile }) => tile),
-      );
+      if (failedArchiveNames.has(archiveName)) map.refreshTiles(sourceId);
     }
+    failedArchiveNames.clear();
   }
 
   addProtocol(PROTOCOL, loadTile);
