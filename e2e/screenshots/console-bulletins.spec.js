@@ -52,6 +52,7 @@ captureConsolePage('bulletin-incomplete', async ({ page, openPage }) => {
   await page.locator('[name="days-1-below-rating"][value="unrated"]').check();
   await page.locator('#add-problem').click();
   await openNextStep(page, '/now');
+  await page.evaluate(() => scrollTo(0, 0));
 });
 
 captureConsolePage('bulletin-unsaved', async ({ page, openPage }) => {

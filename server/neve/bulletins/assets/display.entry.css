@@ -77,6 +77,7 @@
     flex-direction: column;
     align-items: flex-start;
     gap: 3px;
+    font: 700 clamp(0.75rem, 4.4cqi, 1rem) / 1.2 var(--font-display);
   }
 
   .table.rating-table :is(td, thead th) {

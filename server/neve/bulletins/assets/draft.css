@@ -21,6 +21,10 @@
   display: none;
 }
 
+.draft-origin::after {
+  content: ' ·';
+}
+
 .changes {
   margin: 0;
   padding: 12px 0 0;
@@ -107,6 +111,12 @@
 }
 
 @media (width < 560px) {
+  /* On a line of its own, the save state cannot wrap and move the form. */
+  .draft-origin::after {
+    display: block;
+    content: '';
+  }
+
   #header-buttons,
   #footer-buttons,
   .page-header > .actions,

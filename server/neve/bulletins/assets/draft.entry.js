@@ -58,6 +58,11 @@ function focusField(element) {
   element?.scrollIntoView({ block: 'center' });
 }
 
+function focusFirstError() {
+  const link = document.querySelector('#draft-errors a');
+  if (link) focusField(document.querySelector(link.hash));
+}
+
 function offerBackup() {
   const backup = readBackup(form);
   const getRestoredValues = () => mergeValues(backup.base, backup.edited, readValues(form)).values;
@@ -82,7 +87,7 @@ initScales(form);
 initPhrases();
 renderControls();
 offerBackup();
-document.querySelector('#draft-errors a')?.focus();
+focusFirstError();
 
 form.addEventListener('input', () => {
   renderControls();

@@ -10,6 +10,11 @@
   gap: 8px;
 }
 
+.rating-day h3 {
+  color: var(--color-accent-text);
+  font-size: 0.8125rem;
+}
+
 .band-rating {
   position: relative;
   display: grid;
@@ -100,12 +105,15 @@
     height: 38px;
   }
 
-  .band-rating .field-messages {
-    display: none;
-  }
-
   .rating-day:first-child .band-name {
     display: flex;
+  }
+}
+
+/* Without room beside the band's name, the outline and the list of errors remain. */
+@container (width < 360px) or (width >= 700px) {
+  .band-rating .field-messages {
+    display: none;
   }
 }
 

@@ -27,7 +27,7 @@
 {% endblock %}
 
 {% block subtitle %}
-  {{ display.draft_origin(draft) }} ·
+  <span class="draft-origin">{{ display.draft_origin(draft) }}</span>
   <span id="save-time" data-draft-region data-save-states="saved">
     {%- if draft.saved_by == current_user.name %}
       {{ _("Saved %(time)s", time=draft.saved_at | format_time) }}
