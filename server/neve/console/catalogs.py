@@ -38,7 +38,9 @@ def extract_catalog(package: str) -> Catalog:
     for _path, _line, message_id, _comments, context in extract_from_dir(
         ROOT_DIRECTORY / package, EXTRACTION_METHODS, EXTRACTION_OPTIONS, KEYWORDS
     ):
-        catalog.add(message_id, context=context)
+        # Babel also extracts the separator of `InputError(" ".join(...))`.
+        if str(message_id).strip():
+            catalog.add(message_id, context=context)
     return catalog
 
 

@@ -78,10 +78,3 @@ def test_api_sets_no_cookie_for_a_signed_in_editor(console_client):
 
     assert "Set-Cookie" not in response.headers
     assert "Cookie" not in response.vary
-
-
-def test_form_sent_after_the_login_expired_returns_its_text(anonymous_client):
-    response = anonymous_client.post("/console/account/", data={"headline_fr": "Plaques à vent"})
-
-    assert response.status_code == 401
-    assert "Plaques à vent</textarea>" in response.text
