@@ -39,11 +39,11 @@ def edit_settings() -> ResponseReturnValue:
             flash(gettext("The settings are saved and published."))
             endpoint = ".edit_settings" if saved_settings else "console.dashboard.show_dashboard"
             return redirect(url_for(endpoint))
-    area = form.saved_area
+    area, label = form.saved_area, gettext("Area of the bulletin")
     return render_form(
         "mountain_range/settings.html",
         form,
         settings=saved_settings,
-        area_features=[create_feature(area, name="", is_highlighted=True)] if area else [],
+        area_features=[create_feature(area, name=label, is_highlighted=True)] if area else [],
         time_zones=list_time_zones(),
     )

@@ -1,10 +1,4 @@
-.chapters {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 460px), 1fr));
-  gap: var(--gap);
-}
-
-.chapters > .card {
+#chapters > .card {
   scroll-margin-top: var(--gap);
 }
 

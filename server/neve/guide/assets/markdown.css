@@ -1,6 +1,7 @@
 /* The page editor. The preview follows the app's components/guide/markdownStyles.js. */
 
 textarea.markdown-source {
+  font-family: ui-monospace, monospace;
   field-sizing: fixed;
 }
 

@@ -37,6 +37,8 @@
 ::before,
 ::after {
   box-sizing: border-box;
+  /* Manrope would draw "(c)" as © and "--" as one dash. The `font` shorthand resets this. */
+  font-variant-ligatures: none !important;
 }
 
 [hidden] {

@@ -26,7 +26,7 @@
     {{ ui.notice(_("The bulletin expires at %(time)s, and no other is scheduled by then.", time=expiring_revision.valid_until | format_time), "error") }}
   {% endif %}
   {% if not has_map %}
-    {% call ui.notice(_("The app has no map yet.")) %}<a href="/console/terrain/">{{ _("Import the terrain") }}</a>{% endcall %}
+    {% call ui.notice(_("The app has no map yet.")) %}<a href="{{ url_for('console.terrain.show_terrain') }}">{{ _("Import the terrain") }}</a>{% endcall %}
   {% endif %}
   {% if not config.MAIL_SERVER %}
     {{ ui.notice(_("This server cannot send email, so nobody is alerted when a feed fails or the bulletin expires.")) }}
@@ -41,19 +41,19 @@
 
     {% call ui.card(_("Feeds"), id="feeds", data_live_topic="activity feeds") %}
       {% if sources %}
-        <ul class="list list-wrapping">
+        <ul class="list">
           {% for source in sources %}
             {% set section = source_sections[source.kind] %}
             <li>
               <span class="icon-badge">{{ ui.icon(section.icon) }}</span>
               <div class="grow">
-                <div class="row-tight">
+                <div class="row-tight row-between">
                   <a href="{{ section.url }}">{{ source.display_name }}</a>
-                  {{ feed_status.data_age(source) }}
+                  {{ feed_status.state_chip(source) }}
                 </div>
+                {{ feed_status.data_age(source) }}
                 {{ feed_status.state_cause(source) }}
               </div>
-              {{ feed_status.state_chip(source) }}
             </li>
           {% endfor %}
         </ul>

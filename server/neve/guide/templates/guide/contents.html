@@ -31,7 +31,7 @@
 {% block actions %}{{ ui.link_button(_("Add a chapter"), url_for(".edit_chapter"), icon="plus") }}{% endblock %}
 
 {% block content %}
-  <div id="chapters" class="chapters" data-live-topic="activity">
+  <div id="chapters" class="stack" data-live-topic="activity">
     {% for chapter in chapters %}
       {% set title = chapter | localize_field("title") %}
       <section id="chapter-{{ chapter.id }}" class="card">

@@ -36,10 +36,8 @@
     <div class="columns">
       <div class="stack">
         {% call ui.card(_("Range"), _("The app and the console show every time in this time zone.")) %}
-          <div class="field-row">
-            {{ ui.field(form.name) }}
-            {{ ui.field(form.time_zone, list="time-zones", placeholder="America/Toronto", autocomplete="off") }}
-          </div>
+          {{ ui.field(form.name) }}
+          {{ ui.field(form.time_zone, list="time-zones", placeholder="America/Toronto", autocomplete="off") }}
           <datalist id="time-zones">{% for time_zone in time_zones %}<option>{{ time_zone }}</option>{% endfor %}</datalist>
         {% endcall %}
 
