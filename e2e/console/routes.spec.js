@@ -3,7 +3,8 @@ import { expect, test } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { openApp } from '../support/app';
 import { MARKUP, openConsole, openSecondConsole } from '../support/console';
-import { buildGpxFile, uploadLineFile, waitForConsoleMap } from '../support/consoleRoutes';
+import { buildGpxFile, uploadLineFile } from '../support/consoleRoutes';
+import { waitForPreviewMap } from '../support/terrain';
 
 const PHOTO_PATH = 'dev/sample-range/webcams/frimas/12.webp';
 const OTHER_PHOTO_PATH = 'dev/sample-range/webcams/boree/12.webp';
@@ -36,7 +37,7 @@ test('a published route shows in the app, with its photo and its markup as text'
   await clickButton(page, 'Publish');
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(`Name ${MARKUP}`);
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
   await expect(page.locator('#injected')).toHaveCount(0);
   await expect.poll(() => listPublishedIds(page)).toContain(routeId);
   await openApp(page, { path: `routes/${routeId}`, isSubscriber: true });
@@ -105,7 +106,7 @@ test('the map requests nothing from another host', async ({ page }) => {
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
 
   await openConsole(page, 'routes/hare-uptrack/edit');
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
 
   expect([...origins]).toEqual([API_URL]);
 });

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { captureConsolePage } from '../support/console';
-import { buildGpxFile, uploadLineFile, waitForConsoleMap } from '../support/consoleRoutes';
+import { buildGpxFile, uploadLineFile } from '../support/consoleRoutes';
+import { waitForPreviewMap } from '../support/terrain';
 
 captureConsolePage('routes', 'routes/');
 captureConsolePage('routes-no-results', 'routes/?query=glacier');
@@ -16,19 +17,19 @@ captureConsolePage('route-upload-refused', async ({ page, openPage }) => {
 captureConsolePage('route-line-choice', async ({ page, openPage }) => {
   await openPage('routes/new');
   await uploadLineFile(page, buildGpxFile(['Track 1', 'Track 2', 'Track 3']));
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
 });
 
 captureConsolePage('route-line-replacement', async ({ page, openPage }) => {
   await openPage('routes/hare-uptrack/line');
   await uploadLineFile(page, buildGpxFile(['Track 1']));
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
 });
 
 captureConsolePage('route-form', async ({ page, openPage }) => {
   await openPage('routes/?query=couloir');
   await page.locator('tbody a').first().click();
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
 });
 
 captureConsolePage('route-form-rejected', async ({ page, openPage }) => {
@@ -36,12 +37,12 @@ captureConsolePage('route-form-rejected', async ({ page, openPage }) => {
   await uploadLineFile(page, buildGpxFile(['Track 1']));
   await page.locator('button[name="publish"]').click();
   await expect(page.locator('#ates-messages')).toBeVisible();
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
 });
 
 captureConsolePage('route-photo-picker', async ({ page, openPage }) => {
   await openPage('routes/hare-uptrack/edit');
-  await waitForConsoleMap(page);
+  await waitForPreviewMap(page);
   await page.locator('#photo-choice-button').click();
   await expect(page.locator('#photo-picker img').last()).toHaveJSProperty('complete', true);
 });

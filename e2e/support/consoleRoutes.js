@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { expect } from '@playwright/test';
-
 const SAMPLE_ROUTES = JSON.parse(readFileSync('dev/sample-range/routes.geojson', 'utf8')).features;
 
 /** Returns a GPX file with a track per name. The tracks follow neighbouring sample descents. */
@@ -20,9 +18,4 @@ export function buildGpxFile(trackNames) {
 export async function uploadLineFile(page, file) {
   await page.locator('#file').setInputFiles(file);
   await page.locator('button[form="form"]').click();
-}
-
-export async function waitForConsoleMap(page) {
-  await expect(page.locator('map-preview[aria-busy="false"]')).toBeVisible();
-  await expect(page.locator('[data-map-error]')).toBeHidden();
 }
