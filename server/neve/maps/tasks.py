@@ -25,7 +25,11 @@ def run_builds() -> None:
 def notify_worker() -> None:
     """Start the committed builds now. If Redis is down, the schedule starts them later."""
     try:
-        run_builds.apply_async(retry=False)
+        # The default connection retries for 6 seconds, during which the editor would wait.
+        with run_builds.app.connection_for_write(
+            transport_options={"max_retries": 0}
+        ) as connection:
+            run_builds.apply_async(connection=connection, retry=False)
     except OperationalError:
         logger.warning("Redis is unreachable; the map build stays queued.")
 

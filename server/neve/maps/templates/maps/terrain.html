@@ -14,14 +14,8 @@
     {% if range_map %}
       {{ map.preview(overlay="slope") }}
       <dl class="facts">
-        {% for label, value in [
-          (_("Resolution"), range_map.resolution_m | format_number("m")),
-          (_("Elevation"), range_map.archives.elevation.size_bytes | format_size),
-          (_("Slope"), range_map.archives.slope.size_bytes | format_size),
-          (_("Base map"), range_map.archives.vector.size_bytes | format_size),
-        ] %}
-          <div><dt class="label">{{ label }}</dt><dd class="figure">{{ value }}</dd></div>
-        {% endfor %}
+        <div><dt class="label">{{ _("Resolution") }}</dt><dd class="figure">{{ range_map.resolution_m | format_number("m") }}</dd></div>
+        <div><dt class="label">{{ _("Map size") }}</dt><dd class="figure">{{ range_map.archives.values() | sum("size_bytes") | format_size }}</dd></div>
       </dl>
       {% if not range_map.osm_key %}
         {{ ui.notice(_("The map has no forest, water, roads or place names. Add an OpenStreetMap extract.")) }}
