@@ -16,6 +16,10 @@ runWorkerDuringTests();
 
 const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
+async function waitForBuild(page) {
+  await expect(page.locator('#build h2')).toHaveText('The build is finished', { timeout: 240_000 });
+}
+
 async function fetchRatings(request, areaName) {
   const { zones } = await (await request.get('/ates')).json();
   return zones.filter((zone) => zone.area === areaName).map((zone) => zone.rating);
@@ -32,7 +36,7 @@ test('a previewed sector is built and offered in the app', async ({ page }) => {
 
   await clickButton(page, 'Publish');
 
-  await expect(page.getByText('The build is finished')).toBeVisible();
+  await waitForBuild(page);
   // The API caches its responses for a few seconds.
   await expect.poll(async () => (await page.request.get('/sectors')).text()).toContain('corner');
   await openApp(page, { path: 'offline-maps' });
@@ -68,7 +72,7 @@ test('a second editor follows a terrain build live', async ({ page, browser }) =
   await clickButton(page, 'Confirm');
 
   await expect(latestBuild).toContainText(/elevation\.tif.*\d+%/s);
-  await expect(page.getByText('The build is finished')).toBeVisible({ timeout: 240_000 });
+  await waitForBuild(page);
   await expect(latestBuild).toContainText('Finished');
   await secondPage.close();
 });
