@@ -56,9 +56,12 @@ function PublicForecast({ forecast }) {
         <WeatherWarning key={index} warning={warning} />
       ))}
       <CurrentPeriod forecast={forecast} period={currentPeriod} />
-      <Footnote>
-        {[localizeField(forecast, 'location'), issueText].filter(Boolean).join(' · ')}
-      </Footnote>
+      <View>
+        <Footnote>
+          {[localizeField(forecast, 'location'), issueText].filter(Boolean).join(' · ')}
+        </Footnote>
+        {units === 'imperial' && <Footnote>{t('weather.metricText')}</Footnote>}
+      </View>
       {laterPeriods.length > 0 && (
         <ListCard>
           {laterPeriods.map((period) => (
@@ -66,10 +69,7 @@ function PublicForecast({ forecast }) {
           ))}
         </ListCard>
       )}
-      <View>
-        {units === 'imperial' && <Footnote>{t('weather.metricText')}</Footnote>}
-        <Footnote>{localizeField(forecast, 'attribution')}</Footnote>
-      </View>
+      <Footnote>{localizeField(forecast, 'attribution')}</Footnote>
     </>
   );
 }

@@ -1,6 +1,6 @@
 // The content of the weather, snow report, report, webcam and station screens.
 
-import { buildHistory, findGaps, isObservationStale } from '../../domain/history';
+import { buildHistory, findGaps } from '../../domain/history';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { buildStation } from '../../tests/builders/stations';
 import { buildPublicForecast, buildWarning } from '../../tests/builders/weather';
@@ -10,7 +10,7 @@ import { captureState } from '../support/screenshots';
 
 const NOON_UTC_MS = 17 * HOUR_MS;
 
-const hasStopped = ({ readings }) => isObservationStale(readings.at(-1).time, Date.now());
+const hasStopped = ({ readings }) => Date.now() - Date.parse(readings.at(-1).time) > 6 * HOUR_MS;
 const hasGap = (station) =>
   !hasStopped(station) && findGaps(buildHistory(station.readings, 'time', Date.now())).length > 0;
 const hasPhotos = (report) => report.photo_urls.length > 0;

@@ -58,6 +58,12 @@ describe('public forecast', () => {
     expect(screen.getByLabelText('Rain, 0.6 in')).toBeOnTheScreen();
   });
 
+  it('tells a user of imperial units that the text is metric', async () => {
+    await renderForecast({}, { units: 'imperial' });
+
+    expect(screen.getByText('Figures in the forecast’s text are metric.')).toBeOnTheScreen();
+  });
+
   it('opens a warning in the user’s language', async () => {
     const { services } = await renderForecast({ warnings: [buildWarning()] }, { language: 'fr' });
 
