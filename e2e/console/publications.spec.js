@@ -45,6 +45,22 @@ test('shows an amendment in the app', async ({ page }) => {
   await expectPlainTexts(page, [...texts, /^High$/]);
 });
 
+test('keeps unsaved text when another editor publishes the draft', async ({ page, browser }) => {
+  await openConsole(page, 'bulletins/');
+  await startDraft(page, 'import');
+  await page.route(page.url(), (route) => route.abort());
+  await page.getByLabel('Headline, English').fill('Too late');
+
+  const otherPage = await openSecondConsole(browser, page.url().split('/console/')[1]);
+  await otherPage.getByRole('button', { name: 'Publish now' }).first().click();
+  await confirmPublication(otherPage);
+  await otherPage.close();
+  await page.unrouteAll();
+
+  await expect(page.getByText('this draft was published in the meantime')).toBeVisible();
+  await expect(page.getByLabel('Headline, English')).toHaveValue('Too late');
+});
+
 test('shows the markup of a bulletin as text', async ({ page }) => {
   await openConsole(page, 'bulletins/');
   await startDraft(page);

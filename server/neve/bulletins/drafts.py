@@ -138,21 +138,18 @@ def create_draft(
     return draft
 
 
-def save_draft(draft: BulletinDraft, request: SaveRequest) -> bool:
-    """Store `request.values` and return whether they differ from the stored ones."""
-    has_changes = request.values != get_draft_values(draft)
-    if has_changes and (draft.published_revision or not _is_based_on_last_save(draft, request)):
+def save_draft(draft: BulletinDraft, request: SaveRequest) -> None:
+    if request.values == get_draft_values(draft):
+        return
+    if draft.published_revision or not _is_based_on_last_save(draft, request):
         raise DraftConflictError
-    if has_changes:
-        for name, value in asdict(request.values).items():
-            setattr(draft, name, value)
-        draft.version += 1
-        draft.saved_at = get_current_time()
-        draft.saved_by = request.editor_name
-        draft.client_id = request.client_id
-        draft.client_sequence = request.client_sequence
-        db.session.flush()
-    return has_changes
+    for name, value in asdict(request.values).items():
+        setattr(draft, name, value)
+    draft.version += 1
+    draft.saved_at = get_current_time()
+    draft.saved_by = request.editor_name
+    draft.client_id = request.client_id
+    draft.client_sequence = request.client_sequence
 
 
 def discard_draft(draft: BulletinDraft) -> None:

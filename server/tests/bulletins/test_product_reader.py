@@ -1,3 +1,6 @@
+import json
+import unicodedata
+
 import pytest
 
 from neve.bulletins.avalanche_canada.html_text import convert_html_to_text
@@ -165,3 +168,11 @@ def test_languages_with_different_ratings_are_refused():
 def test_two_files_in_one_language_are_refused():
     with pytest.raises(InputError, match="same language"):
         merge_languages([read_product("en"), read_product("en")])
+
+
+def test_decomposed_accents_give_the_same_product():
+    text = json.dumps(build_product("fr"), ensure_ascii=False)
+
+    product = parse_product(unicodedata.normalize("NFD", text).encode())
+
+    assert product.content["headline_fr"] == "Plaques à vent"

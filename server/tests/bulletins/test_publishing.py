@@ -155,6 +155,16 @@ def test_publication_needs_no_redis(environment, editor, mountain_range):
         assert get_served_bulletin(client)["days"][0]["date"] == "2027-01-13"
 
 
+def test_next_bulletin_cannot_be_started_twice(console_client):
+    schedule_bulletin(console_client)
+
+    response = console_client.post("/console/bulletins/drafts/next", follow_redirects=True)
+
+    assert list_errors(response) == [
+        "The next bulletin is already scheduled. Return it to draft to edit it."
+    ]
+
+
 def test_unscheduled_bulletin_returns_to_its_draft(console_client):
     _, revision_url = schedule_bulletin(console_client)
 

@@ -43,24 +43,29 @@ export class Autosave {
     this.#scheduleSave(SAVE_DELAY_MS);
   }
 
-  /** Resolves to whether the server has every edit. */
+  /** Sends the edits made so far, and resolves to the save state. */
   save() {
     clearTimeout(this.#timer);
     this.#timer = null;
     return this.#enqueue(async () => {
-      if (this.#conflict) return false;
-      let state = 'saved';
-      while (state === 'saved' && this.#hasEdits()) {
-        state = await this.#sendValues().catch((error) => {
-          console.warn('The draft was not saved.', error);
-          return 'unreachable';
-        });
-      }
+      if (this.#conflict) return this.#state;
+      const outcome = await this.#sendEdits().catch((error) => {
+        console.warn('The draft was not saved.', error);
+        return 'unreachable';
+      });
+      const state = outcome === 'saved' && this.#hasEdits() ? 'saving' : outcome;
+      if (state === 'saving') this.#scheduleSave(SAVE_DELAY_MS);
       if (state === 'unreachable') this.#scheduleSave(RETRY_DELAY_MS);
       if (state !== 'conflict') this.#setState(state);
       this.#updateBackup();
-      return state === 'saved';
+      return state;
     });
+  }
+
+  /** Saves without delay, and resolves to whether the server has every edit. */
+  async flush() {
+    const state = await this.save();
+    return state === 'saving' ? this.flush() : state === 'saved';
   }
 
   /** Shows what another editor saved, or the bulletin that they published. */
@@ -112,7 +117,8 @@ export class Autosave {
     this.form.toggleAttribute('data-unsaved', hasEdits);
   }
 
-  async #sendValues() {
+  async #sendEdits() {
+    if (!this.#hasEdits()) return 'saved';
     const values = readValues(this.form);
     const body = new URLSearchParams(new FormData(this.form));
     body.set('base_version', this.#base.version);

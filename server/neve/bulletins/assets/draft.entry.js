@@ -95,7 +95,7 @@ form.addEventListener('input', () => {
 });
 document.addEventListener('click', async ({ target }) => {
   const url = target.closest('[data-save-and-open]')?.dataset.saveAndOpen;
-  if (url && (await autosave.save())) location.assign(url);
+  if (url && (await autosave.flush())) location.assign(url);
 });
 addClickListener('draft-errors', (event) => {
   if (!event.target.hash) return;

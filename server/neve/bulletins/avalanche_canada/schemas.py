@@ -1,5 +1,6 @@
 """The fields that are read from a product, and their codes."""
 
+import unicodedata
 from collections.abc import Mapping
 from typing import Any
 
@@ -57,7 +58,14 @@ class Code(fields.Field[Any]):
         return self.codes[value]
 
 
-class Html(fields.String):
+class Text(fields.String):
+    """A string with composed accents, as the console stores typed text."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        return unicodedata.normalize("NFC", super()._deserialize(value, attr, data, **kwargs))
+
+
+class Html(Text):
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
         return convert_html_to_text(super()._deserialize(value, attr, data, **kwargs))
 
@@ -72,7 +80,7 @@ class FeedSchema(Schema):
 
 
 class BandSchema(FeedSchema):
-    display = fields.String(required=True)
+    display = Text(required=True)
     rating = _create_object_field(value=Code(RATING_CODES))
 
 
@@ -131,7 +139,7 @@ class ReportSchema(FeedSchema):
         allow_none=True,
         validate=validate.Length(max=MAX_PROBLEM_COUNT),
     )
-    advice = fields.List(fields.String(), data_key="terrainAndTravelAdvice", load_default=None)
+    advice = fields.List(Text(), data_key="terrainAndTravelAdvice", load_default=None)
 
 
 class ProductSchema(FeedSchema):
