@@ -1,6 +1,7 @@
+import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { isSectorDownloadable } from '../../domain/downloads';
@@ -13,6 +14,7 @@ import { selectCardStateName } from '../offline/cardStates';
 import SectorDetails from '../offline/SectorDetails';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
 import MapCard from './MapCard';
 import SectorDownloadAction from './SectorDownloadAction';
 
@@ -38,16 +40,26 @@ export default function MissingAreaCard() {
 
   return (
     <MapCard>
-      <View>
-        <AppText role="heading" variant="heading">
-          {t(`${textKey}.title`, { name: sector?.name })}
-        </AppText>
-        {isRequested ? (
-          <SectorDetails sector={sector} stateName={stateName} />
-        ) : (
-          <AppText variant="caption" color="textSecondary">
-            {t(isOnline ? 'map.missing.weakSignal' : `${textKey}.offline`)}
+      <View style={styles.header}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading">
+            {t(`${textKey}.title`, { name: sector?.name })}
           </AppText>
+          {isRequested ? (
+            <SectorDetails sector={sector} stateName={stateName} />
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {t(isOnline ? 'map.missing.weakSignal' : `${textKey}.offline`)}
+            </AppText>
+          )}
+        </View>
+        {isOnline && (
+          <IconButton
+            variant="tinted"
+            icon={faArrowsRotate}
+            label={t('common.retry')}
+            onPress={() => channel.sendNotification('retryMissingTiles')}
+          />
         )}
       </View>
       {sector && <SectorDownloadAction key={sector.id} sector={sector} stateName={stateName} />}
@@ -58,13 +70,11 @@ export default function MissingAreaCard() {
           onPress={() => navigation.navigate('OfflineMaps')}
         />
       )}
-      {isOnline && !isRequested && (
-        <Button
-          variant="tinted"
-          title={t('common.retry')}
-          onPress={() => channel.sendNotification('retryMissingTiles')}
-        />
-      )}
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: 8 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,3 +1,5 @@
+/* global mapPage */
+
 import { expect, test } from '@playwright/test';
 
 import { createFeature } from '../../domain/geoJson';
@@ -115,5 +117,21 @@ test('gives a stale fix a marker of its own', async ({ page }) => {
 
   await showFeatures(page, 'position', createPositionFeatures(fix, 'stale'));
 
-  expect(await listRenderedSymbols(page, 'position', 'icon-image')).toEqual(['stale-position']);
+  expect(await countRenderedFeatures(page, 'stale-position')).toBe(1);
+  expect(await countRenderedFeatures(page, 'position')).toBe(0);
+});
+
+test('draws an accuracy of 316 m as a halo of 100 px at zoom 14', async ({ page }) => {
+  const fix = { point: CIRQUE_CAMERA.center, accuracyMeters: 316 };
+  const camera = { ...CIRQUE_CAMERA, zoom: 14 };
+
+  await showFeatures(page, 'position', createPositionFeatures(fix, 'inaccurate'), { camera });
+
+  const radiusPixels = await page.evaluate(
+    () =>
+      mapPage.map.queryRenderedFeatures({ layers: ['position-halo'] })[0].layer.paint[
+        'circle-radius'
+      ],
+  );
+  expect(radiusPixels).toBeCloseTo(100, 0);
 });

@@ -5,7 +5,7 @@ import { createFeatureCollection, createPolygonFeature } from '../../domain/geoJ
 import { getBoundsRing } from '../../domain/geometry';
 import { DEFAULT_DISPLAY } from './expressions';
 import { FONT_FACES } from './fonts';
-import { LINE_LABEL_LAYERS, POINT_LABEL_LAYERS } from './labelLayers';
+import { MAJOR_LABEL_LAYERS, MINOR_LABEL_LAYERS } from './labelLayers';
 import { MARKER_LAYERS } from './markerLayers';
 import { OVERLAY_LAYERS } from './overlayLayers';
 import { ROUTE_LINE_LAYERS, ROUTE_SYMBOL_LAYERS } from './routeLayers';
@@ -80,9 +80,9 @@ export function buildStyle({ bounds, archives }, getTileUrl) {
       ...LINEWORK_LAYERS,
       ...MASK_LAYERS,
       ...ROUTE_LINE_LAYERS,
-      ...LINE_LABEL_LAYERS,
+      ...MINOR_LABEL_LAYERS,
       ...ROUTE_SYMBOL_LAYERS,
-      ...POINT_LABEL_LAYERS,
+      ...MAJOR_LABEL_LAYERS,
       ...MARKER_LAYERS,
     ],
   };

@@ -6,7 +6,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
 
 import { PIN_ICONS } from '../../assets/pinIcons';
-import { COLORS, MAP_COLORS, ROUTE_COLORS, TILE_COLORS } from '../../assets/styles/tokens';
+import { COLORS, ROUTE_COLORS, TILE_COLORS } from '../../assets/styles/tokens';
 
 const PIXEL_RATIO = 3;
 const GRID_LINE_COLOR = '#CDD5DD';
@@ -84,8 +84,7 @@ const IMAGES = {
   'pin-station': createPinImage(PIN_ICONS.station, TILE_COLORS.stations),
   'pin-closure': createPinImage(PIN_ICONS.closure, COLORS.surfaceDark),
   'inspected-point': createMarkerImage({ radius: 13, color: COLORS.surfaceDark, icon: faPlus }),
-  position: createMarkerImage({ radius: 11, color: MAP_COLORS.position, ringWidth: 3.5 }),
-  'stale-position': createMarkerImage({ radius: 12, color: COLORS.iconMuted, icon: faClock }),
+  'stale-position': createMarkerImage({ radius: 13, color: COLORS.textSecondary, icon: faClock }),
   grid: {
     size: 32,
     draw(context) {

@@ -10,7 +10,7 @@ import { NAME_FONT, TEXT_FONT } from './fonts';
 import { createVectorLayer } from './topographyLayers';
 
 const WATER_LABEL_COLOR = '#1B6696';
-const UNNAMED_MIN_ZOOM = 13;
+const UNNAMED_MIN_ZOOM = 12;
 
 const NAME = [
   'coalesce',
@@ -66,8 +66,24 @@ function createPointOfInterestLayer(kind, { minzoom, textMinZoom, textSize }) {
   });
 }
 
+function createSettlementLayer(id, kinds) {
+  return createVectorLayer(id, 'place', {
+    type: 'symbol',
+    filter: hasKind(...kinds),
+    layout: {
+      'symbol-sort-key': matchProperty('kind', { village: 0 }, 1),
+      'text-field': NAME,
+      'text-font': NAME_FONT,
+      'text-size': matchProperty('kind', { town: 13.5, village: 11.5 }, 10.5),
+      'text-max-width': 8,
+      'text-padding': 6,
+    },
+    paint: createLabelPaint(COLORS.textSecondary, 1.8),
+  });
+}
+
 /** In ascending priority: where two labels collide, the later layer's stays. */
-export const LINE_LABEL_LAYERS = [
+export const MINOR_LABEL_LAYERS = [
   createVectorLayer('contour-label', 'contour', {
     type: 'symbol',
     minzoom: 12,
@@ -107,9 +123,6 @@ export const LINE_LABEL_LAYERS = [
       paint: createLabelPaint(color),
     }),
   ),
-];
-
-export const POINT_LABEL_LAYERS = [
   createVectorLayer('lake-label', 'water_label', {
     type: 'symbol',
     filter: ['>=', ['get', 'area_m2'], ['step', ['zoom'], 200_000, 12, 20_000, 13, 0]],
@@ -125,18 +138,11 @@ export const POINT_LABEL_LAYERS = [
   }),
   createPointOfInterestLayer('saddle', { minzoom: 13, textMinZoom: 13, textSize: 11 }),
   createPointOfInterestLayer('parking', { minzoom: 12, textMinZoom: 13, textSize: 11 }),
+];
+
+export const MAJOR_LABEL_LAYERS = [
   createPointOfInterestLayer('hut', { minzoom: 10.5, textMinZoom: 12, textSize: 11.5 }),
-  createVectorLayer('place', 'place', {
-    type: 'symbol',
-    layout: {
-      'symbol-sort-key': matchProperty('kind', { town: 0, village: 1 }, 2),
-      'text-field': NAME,
-      'text-font': NAME_FONT,
-      'text-size': matchProperty('kind', { town: 13.5, village: 11.5 }, 10.5),
-      'text-max-width': 8,
-      'text-padding': 6,
-    },
-    paint: createLabelPaint(COLORS.textSecondary, 1.8),
-  }),
+  createSettlementLayer('village', ['village', 'hamlet']),
   createPointOfInterestLayer('peak', { minzoom: 8, textMinZoom: 8, textSize: 12.5 }),
+  createSettlementLayer('town', ['town']),
 ];

@@ -2,7 +2,8 @@ import { COLORS, MAP_COLORS } from '../../assets/styles/tokens';
 import { interpolateByZoom, isLayerShown, matchProperty } from './expressions';
 import { NAME_FONT } from './fonts';
 
-const POSITION_COLOR = matchProperty('quality', { stale: COLORS.iconMuted }, MAP_COLORS.position);
+const IS_STALE = ['==', ['get', 'quality'], 'stale'];
+const POSITION_COLOR = ['case', IS_STALE, COLORS.iconMuted, MAP_COLORS.position];
 
 const EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 = 78_184;
 const LATITUDE_SCALE = ['cos', ['*', ['get', 'latitude'], Math.PI / 180]];
@@ -75,14 +76,25 @@ export const MARKER_LAYERS = [
     source: 'inspectedPoint',
     layout: { 'icon-image': 'inspected-point', 'icon-allow-overlap': true },
   },
+  // A moving symbol would make MapLibre place and fade all labels again on each fix.
   {
     id: 'position',
+    type: 'circle',
+    source: 'position',
+    filter: ['!', IS_STALE],
+    paint: {
+      'circle-radius': 8,
+      'circle-color': MAP_COLORS.position,
+      'circle-stroke-color': COLORS.surface,
+      'circle-stroke-width': 3.5,
+      'circle-pitch-scale': 'viewport',
+    },
+  },
+  {
+    id: 'stale-position',
     type: 'symbol',
     source: 'position',
-    layout: {
-      'icon-image': matchProperty('quality', { stale: 'stale-position' }, 'position'),
-      'icon-allow-overlap': true,
-      'icon-ignore-placement': true,
-    },
+    filter: IS_STALE,
+    layout: { 'icon-image': 'stale-position', 'icon-allow-overlap': true },
   },
 ];

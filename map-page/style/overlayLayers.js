@@ -12,7 +12,7 @@ export const OVERLAY_LAYERS = [
     type: 'raster',
     source: 'slope',
     layout: { visibility: getOverlayVisibility('slope') },
-    paint: { 'raster-opacity': 0.58, 'raster-fade-duration': 0 },
+    paint: { 'raster-opacity': 0.64, 'raster-fade-duration': 0 },
   },
   {
     id: 'ates-zone',

@@ -105,6 +105,16 @@ it('retries missing tiles on reconnect', async () => {
   expect(mapPage.listPayloads('retryMissingTiles')).toHaveLength(1);
 });
 
+it('retries missing tiles from the prompt while the signal is weak', async () => {
+  const environment = await renderMap();
+  await sendFromPage(environment, 'coverageChanged', 'missing');
+  environment.mapPage.messages = [];
+
+  await pressRole('button', 'Retry');
+
+  expect(environment.mapPage.listPayloads('retryMissingTiles')).toHaveLength(1);
+});
+
 it('offers no sector for a blank area far from all of them', async () => {
   const environment = await renderMap();
   await centerMap(environment, [-62.82, 48.42]);
