@@ -65,11 +65,12 @@ test('saves by itself once the server answers again', async ({ page }) => {
 
 test('restores unsaved text after the tab was closed', async ({ page, context }) => {
   const draftUrl = page.url();
-  await page.route(draftUrl, (route) => route.abort());
+  // page.route does not intercept the save that a closing tab sends.
+  await page.evaluate(() => {
+    window.fetch = () => Promise.reject(new TypeError('Failed to fetch'));
+  });
   await getHeadline(page).fill('Never sent');
-  await context.setOffline(true);
   await page.close();
-  await context.setOffline(false);
 
   const newPage = await context.newPage();
   await newPage.goto(draftUrl);

@@ -63,6 +63,28 @@ captureConsolePage('bulletin-unsaved', async ({ page, openPage }) => {
   await expect(page.locator('.notice[data-save-states="unreachable"]')).toBeVisible();
 });
 
+captureConsolePage('bulletin-conflict', async ({ page, openPage }) => {
+  await openPage('bulletins/');
+  await startDraft(page);
+  await page.route(page.url(), (route) => route.abort());
+  await page.locator('#headline_en').fill(HEADLINES.en);
+
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await otherTab.locator('#headline_en').fill('Wind slabs are slowly bonding');
+  await waitUntilSaved(otherTab);
+  await otherTab.close();
+  await page.unrouteAll();
+  await expect(page.locator('#conflicting-texts')).toBeVisible();
+});
+
+captureConsolePage('bulletin-phrase-picker', async ({ page, openPage }) => {
+  await openPage('bulletins/');
+  await startDraft(page);
+  await page.locator('[data-open-dialog="phrases"]').click();
+  await page.evaluate(() => scrollTo(0, 0));
+});
+
 captureConsolePage('bulletin-review', async (context) => {
   await writeDraft(context);
   await context.page.locator('#weather_summary_fr').fill('Ciel dégagé et vent faible.');
