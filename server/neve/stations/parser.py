@@ -10,8 +10,13 @@ from neve.stations.columns import Column, map_columns
 from neve.stations.measurements import MEASUREMENTS
 from neve.stations.numbers import infer_decimal_mark, parse_number
 from neve.stations.readings import Reading
-from neve.stations.table import Table, normalize_name, read_table
-from neve.stations.timestamps import CLOCK_PATTERN, parse_timestamps, split_timestamp
+from neve.stations.table import Table, read_table
+from neve.stations.timestamps import (
+    CLOCK_PATTERN,
+    find_utc_offset_hours,
+    parse_timestamps,
+    split_timestamp,
+)
 
 VALUE_DIGIT_COUNT = 3
 # Values that loggers write for a failed or out-of-range measurement.
@@ -63,9 +68,10 @@ def parse_station_file(content: bytes, options: ParserOptions) -> ParsedFile:
 
 
 def _parse_times(table: Table, options: ParserOptions) -> list[datetime | None]:
-    is_utc = "utc" in normalize_name(table.names[table.time_indexes[0]]).split("_")
+    named_offset_hours = find_utc_offset_hours(table.names[table.time_indexes[0]])
+    offset_hours = options.utc_offset_hours if named_offset_hours is None else named_offset_hours
     texts = [_join_time_cells([row.cells[i] for i in table.time_indexes]) for row in table.rows]
-    times = parse_timestamps(texts, 0 if is_utc else options.utc_offset_hours, options.date_order)
+    times = parse_timestamps(texts, offset_hours, options.date_order)
     if not any(times):
         raise InputError(
             "Line %(line)s: expected a time such as 2027-01-31 18:00, got “%(text)s”.",

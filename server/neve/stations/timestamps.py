@@ -25,6 +25,11 @@ CLOCK_PATTERN = re.compile(
     r"\s?(?:(?P<half_day>[ap])\.? ?m\.?)? ?(?P<offset>z|utc|[+-][01]\d(?::?[0-5]\d)?)?",
     re.IGNORECASE,
 )
+NAMED_OFFSET_PATTERN = re.compile(
+    r"(?<![a-z])(?:utc|gmt)(?![a-z])"
+    r" ?(?:(?P<sign>[-−–+]) ?(?P<hours>[01]?\d)(?::?(?P<minutes>[0-5]\d)|(?P<fraction>\.\d+))?)?",
+    re.IGNORECASE,
+)
 NUMERIC_DATE_PATTERN = re.compile(r"(\d\d?)([-/. ])(\d\d?)\2(\d\d|\d{4})")
 
 
@@ -33,6 +38,16 @@ def split_timestamp(text: str) -> tuple[str, str] | None:
     match = TIMESTAMP_PATTERN.fullmatch(text)
     # A spreadsheet omits the clock time at midnight.
     return (match["date"], match["clock"] or "00:00") if match else None
+
+
+def find_utc_offset_hours(column_name: str) -> float | None:
+    """Return the offset that a name such as `Time (UTC)` or `Time (GMT-05:00)` states."""
+    match = NAMED_OFFSET_PATTERN.search(column_name)
+    if match is None:
+        return None
+    sign, hours, minutes, fraction = match.groups(default="0")
+    offset_hours = int(hours) + int(minutes) / 60 + float(fraction)
+    return offset_hours if sign == "+" else -offset_hours
 
 
 def parse_timestamps(

@@ -5,7 +5,6 @@ from pathlib import Path
 import pytest
 
 from neve.app import create_app
-from neve.extensions import db
 from tests.support.queries import record_queries
 
 OPENAPI_DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())

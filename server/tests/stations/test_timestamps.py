@@ -39,6 +39,20 @@ def test_utc_in_the_column_name_overrides_the_offset():
     assert times == ["2027-01-13 18:00"]
 
 
+@pytest.mark.parametrize(
+    ("column_name", "expected_time"),
+    [
+        ("Timestamp (UTC-05:00)", "2027-01-13 23:00"),
+        ("Heure (UTC−5)", "2027-01-13 23:00"),
+        ("Date Time GMT-0330", "2027-01-13 21:30"),
+        ("Time (UTC-3.5)", "2027-01-13 21:30"),
+        ("Time [UTC+1]", "2027-01-13 17:00"),
+    ],
+)
+def test_offset_in_the_column_name_is_applied(column_name, expected_time):
+    assert parse_times("2027-01-13 18:00", column_name=column_name) == [expected_time]
+
+
 def test_time_without_a_zone_needs_an_offset():
     with pytest.raises(InputError, match="“2027-01-13 18:00” has no time zone"):
         parse_times("2027-01-13 18:00", utc_offset_hours=None)
