@@ -25,6 +25,10 @@ MISSING_VALUE_MARKERS = {6999, 7999, 9999, 99999}
 TEXT_WITH_DIGIT_PATTERN = re.compile(r"[^#\d]*\d")
 # A reset clock repeats a few times. More conflicts mean that the file mixes several series.
 MAX_CONFLICT_RATIO = 0.25
+# From this number up, an impossible gust is a marker for a missing value, not a sensor's output.
+MIN_GUST_MARKER = 999
+# A mean can exceed its gust by this much when the two cover different intervals.
+GUST_TOLERANCE_KMH = 10
 
 
 @dataclass(frozen=True)
@@ -55,11 +59,14 @@ def parse_station_file(content: bytes, options: ParserOptions) -> ParsedFile:
     decimal_mark = infer_decimal_mark(
         {row.cells[column.index] for row in table.rows for column in columns.values()}
     )
-    values = {
-        key: _parse_values(table, key, column, decimal_mark) for key, column in columns.items()
-    }
+    numbers = {key: _parse_numbers(table, column, decimal_mark) for key, column in columns.items()}
+    values = {key: _convert_numbers(numbers[key], key, column) for key, column in columns.items()}
+    gust_numbers = numbers.get("gust_kmh", [None] * len(times))
     readings = [
-        Reading(time, **{key: series[index] for key, series in values.items()})
+        _remove_faulty_wind(
+            Reading(time, **{key: series[index] for key, series in values.items()}),
+            gust_numbers[index],
+        )
         for index, time in enumerate(times)
         if time
     ]
@@ -91,7 +98,7 @@ def _join_time_cells(cells: list[str]) -> str:
     return f"{date_text} {next(filter(CLOCK_PATTERN.fullmatch, cells), '')}".strip()
 
 
-def _parse_values(table: Table, key: str, column: Column, decimal_mark: str) -> list[float | None]:
+def _parse_numbers(table: Table, column: Column, decimal_mark: str) -> list[float | None]:
     texts = [row.cells[column.index] for row in table.rows]
     numbers = {text: parse_number(text, decimal_mark) for text in dict.fromkeys(texts)}
     # One unreadable cell is a missing value. A column of them is a format that is not supported.
@@ -103,8 +110,12 @@ def _parse_values(table: Table, key: str, column: Column, decimal_mark: str) -> 
             name=column.name,
             text=text_with_digit,
         )
-    values = {text: _convert_number(number, key, column) for text, number in numbers.items()}
-    return [values[text] for text in texts]
+    return [numbers[text] for text in texts]
+
+
+def _convert_numbers(numbers: list[float | None], key: str, column: Column) -> list[float | None]:
+    values = {number: _convert_number(number, key, column) for number in set(numbers)}
+    return [values[number] for number in numbers]
 
 
 def _convert_number(number: float | None, key: str, column: Column) -> float | None:
@@ -114,6 +125,18 @@ def _convert_number(number: float | None, key: str, column: Column) -> float | N
     if not MEASUREMENTS[key].minimum <= value <= MEASUREMENTS[key].maximum:
         return None
     return round(value) % 360 if key == "wind_dir_deg" else round(value, VALUE_DIGIT_COUNT)
+
+
+def _remove_faulty_wind(reading: Reading, gust_number: float | None) -> Reading:
+    """Clear the wind values that the gust contradicts. `gust_number` is as the file states it."""
+    wind_kmh, gust_kmh = reading.wind_kmh, reading.gust_kmh
+    # The logger averages the sample behind an impossible gust into the mean and the direction.
+    if gust_kmh is None and gust_number is not None and 0 < gust_number < MIN_GUST_MARKER:
+        return reading._replace(wind_kmh=None, wind_dir_deg=None)
+    if wind_kmh is None or gust_kmh is None or wind_kmh <= gust_kmh + GUST_TOLERANCE_KMH:
+        return reading
+    # Some stations write 0 for an interval without a gust. Otherwise either value can be wrong.
+    return reading._replace(wind_kmh=wind_kmh if gust_kmh == 0 else None, gust_kmh=None)
 
 
 def _remove_duplicates(readings: list[Reading]) -> list[Reading]:

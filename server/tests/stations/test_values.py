@@ -32,6 +32,28 @@ def test_physically_impossible_value_is_null(key, text):
     assert getattr(parse_cell(key, text), key) is None
 
 
+def parse_wind(cells):
+    [reading] = parse_lines("time,Wspd,Mx_Spd,Dir", f"2027-01-12 12:00,{cells}")
+    return reading.wind_kmh, reading.gust_kmh, reading.wind_dir_deg
+
+
+def test_impossible_gust_invalidates_the_mean_and_the_direction():
+    assert parse_wind("146,374,270") == (None, None, None)
+
+
+@pytest.mark.parametrize("marker", ["", "NAN", "0", "999", "-99", "7999"])
+def test_missing_gust_keeps_the_mean(marker):
+    assert parse_wind(f"40,{marker},270") == (40, None, 270)
+
+
+def test_mean_far_above_its_gust_invalidates_both():
+    assert parse_wind("61,50,270") == (None, None, 270)
+
+
+def test_mean_slightly_above_its_gust_is_kept():
+    assert parse_wind("60,50,270") == (60, 50, 270)
+
+
 def test_zero_depth_is_a_measurement():
     assert parse_cell("HS", "0").snow_depth_cm == 0
 
