@@ -1,12 +1,22 @@
+import json
 import re
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
-from marshmallow import Schema, ValidationError, fields, validate, validates, validates_schema
-from shapely import box, is_valid_reason
+from marshmallow import (
+    Schema,
+    ValidationError,
+    fields,
+    post_load,
+    validate,
+    validates,
+    validates_schema,
+)
+from shapely import box, is_valid_reason, to_geojson
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
+from shapely.geometry.base import BaseGeometry
 
 from neve.api.schemas import AreaSchema, ResponseSchema, create_bounds_field
 from neve.database import JsonObject
@@ -80,33 +90,39 @@ class RangeSettingsSchema(Schema):
         if time_zone not in list_time_zones():
             raise ValidationError(f"Expected an IANA time zone name, got {time_zone!r}.")
 
-    @validates("bounds")
-    def validate_bounds(self, bounds: list[float], **_: Any) -> None:
-        west, south, east, north = bounds
+    @validates_schema
+    def validate_bounds(self, settings: JsonObject, **_: Any) -> None:
+        west, south, east, north = bounds = settings["bounds"]
         if not (-180 <= west < east <= 180 and -85 <= south < north <= 85):
-            raise ValidationError(f"Expected west, south, east, north in degrees, got {bounds}.")
-
-    @validates("forecast_area")
-    def validate_forecast_area(self, area: JsonObject | None, **_: Any) -> None:
-        if area is None:
-            return
-        try:
-            geometry = shape(area)
-        except (ValueError, TypeError, LookupError, ShapelyError) as error:
-            raise ValidationError(f"Invalid polygon coordinates: {error}") from error
-        if geometry.is_empty or not geometry.is_valid:
-            raise ValidationError(f"Empty or invalid polygon: {is_valid_reason(geometry)}.")
+            message = f"Expected west, south, east, north in degrees, got {bounds}."
+            raise ValidationError(message, "bounds")
 
     @validates_schema
     def validate_band_order(self, settings: JsonObject, **_: Any) -> None:
         if settings["alpine_elevation_m"] <= settings["treeline_elevation_m"]:
             raise ValidationError("Must be above treeline_elevation_m.", "alpine_elevation_m")
 
-    @validates_schema
-    def validate_area_position(self, settings: JsonObject, **_: Any) -> None:
-        area = settings["forecast_area"]
-        if area and not shape(area).intersects(box(*settings["bounds"])):
+    @post_load
+    def load_forecast_area(self, settings: JsonObject, **_: Any) -> JsonObject:
+        """Validate the area, and convert its coordinates to numbers."""
+        if settings["forecast_area"] is None:
+            return settings
+        area = _parse_area(settings["forecast_area"])
+        if not area.intersects(box(*settings["bounds"])):
             raise ValidationError("Must overlap bounds.", "forecast_area")
+        return settings | {"forecast_area": json.loads(to_geojson(area))}
+
+
+def _parse_area(geojson: JsonObject) -> BaseGeometry:
+    try:
+        area = shape(geojson)
+    except (ValueError, TypeError, LookupError, ShapelyError) as error:
+        raise ValidationError(f"Invalid polygon coordinates: {error}", "forecast_area") from error
+    if area.is_empty or not area.is_valid:
+        raise ValidationError(
+            f"Empty or invalid polygon: {is_valid_reason(area)}.", "forecast_area"
+        )
+    return area
 
 
 class RangeSchema(RangeSettingsSchema):

@@ -55,7 +55,7 @@ def test_failing_feed_is_listed_first_with_its_cause(console_client):
 
     texts = read_dashboard(console_client, "#feeds :is(a, .field-error, .chip)")
 
-    assert texts == ["Ridge", "The file is empty.", "Failing", "Col", "Working"]
+    assert texts == ["Ridge", "Failing", "The file is empty.", "Col", "Working"]
 
 
 def test_every_link_of_an_empty_dashboard_opens_a_page(administrator_client):

@@ -8,6 +8,7 @@ from neve.extensions import db
 from tests.console.fixtures import create_console_client
 from tests.console.mail_server import find_free_port
 from tests.console.sockets import open_socket
+from tests.support.forms import submit_form
 
 LIFECYCLE_EVENTS = {"connect", "disconnect"}
 ACTIVITY_EVENT = {"topic": "activity", "name": "changed", "payload": {}}
@@ -77,9 +78,10 @@ def test_presence_names_the_editor_until_the_socket_closes(app, editor, administ
     assert (arrival["payload"]["name"], departure["name"]) == ("Test Editor", "absent")
 
 
-def test_change_is_saved_while_redis_is_down(environment, editor):
+def test_publication_succeeds_while_redis_is_down(environment, editor, mountain_range):
     app = create_app(environment | {"REDIS_URL": f"redis://127.0.0.1:{find_free_port()}"})
+    client = create_console_client(app, editor)
 
-    response = rename_editor(create_console_client(app, editor))
+    submit_form(client, "/console/snow-reports/", new24_cm="12")
 
-    assert (response.status_code, editor.name) == (302, "Forecaster")
+    assert client.get("/snow-report").json["report"]["new24_cm"] == 12

@@ -35,11 +35,25 @@ def test_dry_run_prints_the_settings_without_an_application(tmp_path):
     assert json.loads(result.stdout)["time_zone"] == "America/Toronto"
 
 
+def test_quoted_coordinates_become_numbers(tmp_path):
+    ring = [["-63.1", "48.5"], ["-63", "48.5"], ["-63", "48.6"], ["-63.1", "48.5"]]
+    path = write_settings(tmp_path, forecast_area={"type": "Polygon", "coordinates": [ring]})
+
+    result = CliRunner().invoke(cli, ["import", path, "--dry-run"])
+
+    assert json.loads(result.stdout)["forecast_area"]["coordinates"][0][0] == [-63.1, 48.5]
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_message"),
     [
         ({"time_zone": "Eastern"}, "time_zone: Expected an IANA time zone name, got 'Eastern'."),
         ({"bounds": [-62, 48, -63, 49]}, "bounds: Expected west, south, east, north"),
+        ({"bounds": [None, 48, -63, 49]}, "bounds.0: Field may not be null."),
+        (
+            {"forecast_area": {"type": "polygon", "coordinates": []}},
+            "forecast_area.type: Must be one of: Polygon, MultiPolygon.",
+        ),
         ({"alpine_elevation_m": 700}, "alpine_elevation_m: Must be above treeline_elevation_m."),
         (
             {"forecast_area": {"type": "Polygon", "coordinates": [[[0, 0]]]}},
