@@ -8,8 +8,8 @@ from flask_login import current_user
 from neve.console.forms import render_form
 from neve.editors.audit import record_action
 from neve.editors.forms import AccountForm, PasswordChangeForm
-from neve.editors.login import start_login_session
-from neve.editors.passwords import authenticate_editor, set_password
+from neve.editors.login import replace_own_password
+from neve.editors.passwords import authenticate_editor
 from neve.extensions import db
 
 blueprint = Blueprint("account", __name__, url_prefix="/account")
@@ -39,9 +39,7 @@ def change_password() -> ResponseReturnValue:
     if form.validate_on_submit():
         if editor := authenticate_editor(current_user.email, form.current_password.data):
             with form.catch_input_error(form.new_password):
-                set_password(editor, form.new_password.data)
-                start_login_session(editor)
-                record_action("Chose a new password")
+                replace_own_password(editor, form.new_password.data)
                 db.session.commit()
                 flash(gettext("Your password is changed. Your other devices are signed out."))
                 return redirect(url_for(".edit_account"))

@@ -7,7 +7,9 @@ from flask_login import login_user
 
 from neve.clock import get_current_time
 from neve.console.config import URL_PREFIX
+from neve.editors.audit import record_action
 from neve.editors.models import Editor
+from neve.editors.passwords import set_password
 
 
 def start_login_session(editor: Editor) -> None:
@@ -16,6 +18,13 @@ def start_login_session(editor: Editor) -> None:
     session.permanent = True
     login_user(editor)
     editor.last_signed_in_at = get_current_time()
+
+
+def replace_own_password(editor: Editor, password: str) -> None:
+    """Set the password, and leave this browser as the only one signed in."""
+    set_password(editor, password)
+    start_login_session(editor)
+    record_action("Chose a new password")
 
 
 def get_redirect_path(requested_path: str | None) -> str:

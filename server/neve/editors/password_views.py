@@ -17,11 +17,10 @@ from flask_babel import gettext
 from neve.console.forms import render_form
 from neve.console.mail import MailError
 from neve.console.security import allow_anonymous
-from neve.editors.audit import record_action
 from neve.editors.forms import EmailForm, NewPasswordForm
 from neve.editors.links import RESET_LIFETIME, issue_link, send_reset_link
-from neve.editors.login import start_login_session
-from neve.editors.passwords import find_editor_by_link_token, set_password
+from neve.editors.login import replace_own_password
+from neve.editors.passwords import find_editor_by_link_token
 from neve.editors.rate_limits import RESET_LIMITS, count_attempt
 from neve.editors.service import find_editor_by_email
 from neve.extensions import db
@@ -52,9 +51,7 @@ def choose_password() -> ResponseReturnValue:
     form = NewPasswordForm()
     if form.validate_on_submit():
         with form.catch_input_error(form.new_password):
-            set_password(editor, form.new_password.data)
-            start_login_session(editor)
-            record_action("Chose a new password")
+            replace_own_password(editor, form.new_password.data)
             db.session.commit()
             flash(gettext("Your password is saved."))
             return redirect(url_for("console.dashboard.show_dashboard"))
