@@ -122,7 +122,7 @@ test.describe('with a second editor', () => {
   test('refuses a conflicting save and shows both texts', async ({ page }) => {
     await createConflict(page);
 
-    await expect(page.getByText(`Their text: “${MARKUP}”`)).toBeVisible();
+    await expect(page.getByText(`Headline, their version: “${MARKUP}”`)).toBeVisible();
     await expect(getHeadline(page)).toHaveValue('Mine');
   });
 

@@ -75,7 +75,7 @@ captureConsolePage('bulletin-conflict', async ({ page, openPage }) => {
   await waitUntilSaved(otherTab);
   await otherTab.close();
   await page.unrouteAll();
-  await expect(page.locator('#conflicting-texts')).toBeVisible();
+  await expect(page.locator('#conflicts')).toBeVisible();
 });
 
 captureConsolePage('bulletin-phrase-picker', async ({ page, openPage }) => {

@@ -6,7 +6,7 @@ from wtforms import DateField, HiddenField, RadioField, SelectChoice, SelectFiel
 from wtforms.validators import DateRange, InputRequired, Optional, Regexp
 
 from neve.closures.targets import list_target_choices
-from neve.console.fields import LongTextField, TextField, require_either_language
+from neve.console.fields import LongTextField, TextField, VersionField, require_either_language
 from neve.console.formatting import get_local_date
 from neve.console.forms import ConsoleForm
 
@@ -21,6 +21,7 @@ MIN_DATE = date(2000, 1, 1)
 class ClosureForm(ConsoleForm):
     # Chosen when the form opens, so that a repeated submission finds its own closure.
     id = HiddenField(validators=[Regexp(r"[\w-]{1,64}\Z")], default=lambda: str(uuid4()))
+    version = VersionField()
     target = SelectField(
         lazy_gettext("Sector or route"),
         [InputRequired()],

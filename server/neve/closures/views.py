@@ -4,6 +4,7 @@ from flask_babel import gettext
 
 from neve.closures.forms import KIND_LABELS, ClosureForm
 from neve.closures.models import Closure
+from neve.closures.schemas import ClosureSchema
 from neve.closures.service import list_active_closures, publish_closure, select_ended_closures
 from neve.closures.targets import get_target, list_target_choices, parse_target
 from neve.console.formatting import get_local_date, localize_field
@@ -34,9 +35,10 @@ def list_closures() -> str:
 @blueprint.route("/<closure_id>/edit", methods=["GET", "POST"])
 def edit_closure(closure_id: str | None = None) -> ResponseReturnValue:
     closure = db.get_or_404(Closure, closure_id) if closure_id else None
-    form = ClosureForm(obj=closure, target=get_target(closure) if closure else "")
+    target = get_target(closure) if closure else ""
+    form = ClosureForm(obj=closure, target=target, version=ClosureSchema().dump(closure))
     if form.validate_on_submit():
-        values = form.data
+        values = {field.name: field.data for field in form if field is not form.version}
         target_ids = parse_target(values.pop("target"))
         if publish_closure(Closure(**values, **target_ids)):
             title = localize_field(values, "title")

@@ -6,7 +6,7 @@ from flask_babel import gettext, lazy_gettext
 from wtforms import ValidationError
 from wtforms.validators import Optional
 
-from neve.console.fields import LongTextField, NumberField
+from neve.console.fields import LongTextField, NumberField, VersionField
 from neve.console.forms import ConsoleForm
 
 MAX_NEW_SNOW_CM = 500
@@ -30,6 +30,7 @@ class DepthField(NumberField):
 
 
 class SnowReportForm(ConsoleForm):
+    version = VersionField()
     new24_cm = DepthField(lazy_gettext("New in 24 h"), max_cm=MAX_NEW_SNOW_CM)
     new72_cm = DepthField(lazy_gettext("New in 72 h"), max_cm=MAX_NEW_SNOW_CM)
     base_cm = DepthField(lazy_gettext("Base depth"), max_cm=MAX_BASE_CM)
@@ -42,7 +43,3 @@ class SnowReportForm(ConsoleForm):
         total_cm = self.new72_cm.data
         if field.data is not None and total_cm is not None and field.data > total_cm:
             raise ValidationError(gettext("It cannot exceed the 72-hour total."))
-
-    @property
-    def is_empty(self) -> bool:
-        return all(value in (None, "") for value in self.data.values())

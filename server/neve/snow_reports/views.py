@@ -11,6 +11,7 @@ from neve.errors import InputError
 from neve.extensions import db
 from neve.snow_reports.forms import SnowReportForm
 from neve.snow_reports.models import SnowReport
+from neve.snow_reports.schemas import SnowReportSchema
 from neve.snow_reports.service import publish_snow_report, select_snow_reports
 
 PAGE_SIZE = 7
@@ -24,7 +25,7 @@ blueprint = Blueprint(
 def edit_snow_report() -> ResponseReturnValue:
     report_date = _get_requested_date()
     report = db.session.get(SnowReport, report_date)
-    form = SnowReportForm(obj=report)
+    form = SnowReportForm(obj=report, version=SnowReportSchema().dump(report))
     if form.validate_on_submit():
         with form.catch_input_error():
             _publish_report(report_date, form)
@@ -59,8 +60,9 @@ def _get_requested_date() -> date:
 def _publish_report(report_date: date, form: SnowReportForm) -> None:
     if report_date > get_local_date():
         raise InputError("A snow report cannot have a future date.")
-    if form.is_empty:
+    values = {field.name: field.data for field in form if field is not form.version}
+    if all(value in (None, "") for value in values.values()):
         raise InputError("Enter at least one measurement or text.")
-    if publish_snow_report(SnowReport(date=report_date, **form.data)):
+    if publish_snow_report(SnowReport(date=report_date, **values)):
         record_action("Published the snow report for %(date)s", date=report_date)
     db.session.commit()

@@ -5,7 +5,7 @@ import pytest
 from tests.console.pages import get_field_value, list_audit_messages, list_errors, list_texts
 from tests.routes.builders import create_route
 from tests.sectors.builders import create_sector
-from tests.support.forms import submit_form
+from tests.support.forms import read_form_values, submit_form
 from tests.support.queries import record_queries
 
 # January 12 at 23:30 in the range.
@@ -78,6 +78,17 @@ def test_edit_can_clear_the_last_day(console_client):
     submit_form(console_client, f"{URL}caribou/edit", ends_on="")
 
     assert list_served_closures(console_client)[0]["ends_on"] is None
+
+
+def test_outdated_form_does_not_undo_an_extension(console_client):
+    publish_closure(console_client, id="caribou", ends_on="2027-02-01")
+    outdated_values = read_form_values(console_client.get(f"{URL}caribou/edit"))
+    submit_form(console_client, f"{URL}caribou/edit", ends_on="2027-03-01")
+
+    response = console_client.post(f"{URL}caribou/edit", data=outdated_values)
+
+    assert response.status_code == 409
+    assert list_served_closures(console_client)[0]["ends_on"] == "2027-03-01"
 
 
 def test_repeated_submission_publishes_once(console_client):

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.console.pages import get_field_value, list_audit_messages, list_errors, parse_page
-from tests.support.forms import submit_form
+from tests.support.forms import read_form_values, submit_form
 from tests.support.queries import record_queries
 
 # January 12 at 23:30 in the range.
@@ -100,10 +100,21 @@ def test_report_for_an_earlier_day_does_not_replace_the_latest(console_client):
 
 
 def test_repeated_submission_is_audited_once(console_client):
-    submit_form(console_client, URL, base_cm="164")
-    submit_form(console_client, URL, base_cm="164")
+    values = read_form_values(console_client.get(URL)) | {"base_cm": "164"}
+    console_client.post(URL, data=values)
+    console_client.post(URL, data=values)
 
     assert list_audit_messages() == ["Published the snow report for 2027-01-12"]
+
+
+def test_outdated_form_does_not_replace_a_later_report(console_client):
+    outdated_values = read_form_values(console_client.get(URL)) | {"notes_en": "Windy"}
+    submit_form(console_client, URL, base_cm="164")
+
+    response = console_client.post(URL, data=outdated_values)
+
+    assert (response.status_code, get_field_value(response, "notes_en")) == (409, "Windy")
+    assert get_served_report(console_client)["base_cm"] == 164
 
 
 def test_deleted_report_is_no_longer_served(console_client):

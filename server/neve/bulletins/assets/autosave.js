@@ -28,7 +28,10 @@ export class Autosave {
   /** The server's { version, values } that conflicts with the form, until the editor chooses. */
   #conflict = null;
 
-  /** `onState(state, conflictingTexts)` reports the save state; `onPage(page)` each response. */
+  /**
+   * `onState(state, conflicts)` receives the save state, with the [name, server's value] of each
+   * conflicting field. `onPage(page)` receives each page that the server renders.
+   */
   constructor(form, { onState, onPage }) {
     this.form = form;
     this.onState = onState;
@@ -97,9 +100,9 @@ export class Autosave {
     return listChangedNames(this.#base.values, readValues(this.form)).length > 0;
   }
 
-  #setState(state, conflictingTexts = []) {
+  #setState(state, conflicts = []) {
     this.#state = state;
-    this.onState(state, conflictingTexts);
+    this.onState(state, conflicts);
   }
 
   #scheduleSave(delayMs) {
@@ -148,11 +151,8 @@ export class Autosave {
     const merge = mergeValues(this.#base.values, readValues(this.form), remote.values);
     if (merge.conflictingNames.length > 0) {
       this.#conflict = remote;
-      const textNames = merge.conflictingNames.filter((name) => /_(fr|en)$/.test(name));
-      this.#setState(
-        'conflict',
-        textNames.flatMap((name) => remote.values[name] ?? []),
-      );
+      const conflicts = merge.conflictingNames.map((name) => [name, remote.values[name]?.[0]]);
+      this.#setState('conflict', conflicts);
       return 'conflict';
     }
     writeValues(this.form, merge.values);

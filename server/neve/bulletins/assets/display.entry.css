@@ -80,6 +80,11 @@
     font: 700 clamp(0.75rem, 4.4cqi, 1rem) / 1.2 var(--font-display);
   }
 
+  .table.rating-table tbody th {
+    padding-right: 0;
+    font-size: clamp(0.75rem, 4.2cqi, 0.875rem);
+  }
+
   .table.rating-table :is(td, thead th) {
     padding-inline: 4px 0;
     font-size: 0.6875rem;

@@ -67,6 +67,11 @@
   font-weight: 500;
 }
 
+/* While a save is failing, its own notice replaces the console's advice to reload the page. */
+.page:has(.notice[data-save-states]:not([hidden])) > .notice-error {
+  display: none;
+}
+
 .save-notices {
   position: sticky;
   z-index: 3;

@@ -24,15 +24,28 @@ function renderControls() {
   renderPhrases();
 }
 
-function renderSaveState(state, conflictingTexts) {
+/** Names the field's card, and quotes the other editor's value of a text or a rating. */
+function describeConflict([name, value], format) {
+  const card = form.querySelector(`[name="${name}"]`)?.closest('.card');
+  const title =
+    card?.querySelector('h2').textContent ?? document.getElementById('problems').dataset.title;
+  const isQuotable = /_(fr|en)$/.test(name) || (name.endsWith('-rating') && Number(value) > 0);
+  return isQuotable && value
+    ? format.replace('{title}', title).replace('{value}', () => value)
+    : title;
+}
+
+function renderSaveState(state, conflicts) {
   for (const element of document.querySelectorAll('[data-save-states]')) {
     element.hidden = !element.dataset.saveStates.split(' ').includes(state);
   }
-  const list = document.getElementById('conflicting-texts');
-  const items = conflictingTexts.map((text) => {
-    const textContent = list.dataset.format.replace('{text}', () => text);
-    return Object.assign(document.createElement('li'), { textContent });
-  });
+  const list = document.getElementById('conflicts');
+  const descriptions = new Set(
+    conflicts.map((conflict) => describeConflict(conflict, list.dataset.format)),
+  );
+  const items = [...descriptions].map((textContent) =>
+    Object.assign(document.createElement('li'), { textContent }),
+  );
   list.replaceChildren(...items);
   renderControls();
 }

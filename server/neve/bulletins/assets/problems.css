@@ -54,7 +54,7 @@
 
 .scale-steps {
   display: grid;
-  grid-auto-columns: minmax(0, 1fr);
+  grid-auto-columns: 1fr;
   grid-auto-flow: column;
 }
 

@@ -59,7 +59,7 @@
       <p class="hint keyboard-hint">{{ _("Keyboard: type 1 to 5 to rate a band and move to the next one.") }}</p>
     {% endcall %}
 
-    <div id="problems" class="stack" data-max-count="{{ max_problem_count }}">
+    <div id="problems" class="stack" data-title="{{ _('Avalanche problems') }}" data-max-count="{{ max_problem_count }}">
       {%- for problem in form.problems %}{{ fields.problem_card(problem.form, loop.index) }}{% endfor -%}
     </div>
     {{ ui.button(_("Add a problem"), "quiet", "plus", type="button", id="add-problem") }}

@@ -13,7 +13,7 @@
     <div class="actions">{{ ui.link_button(_("Open the bulletin (new tab)"), preview_url, "quiet", target="_blank") }}</div>
   {% endcall %}
   {% call ui.notice(_("Not saved: another editor changed the same fields. Your version is still on this page."), "error", data_save_states="conflict", hidden=true) %}
-    <ul id="conflicting-texts" data-format="{{ _('Their text: “%(text)s”', text='{text}') }}"></ul>
+    <ul id="conflicts" data-format="{{ _('%(title)s, their version: “%(value)s”', title='{title}', value='{value}') }}"></ul>
     <div class="actions">
       {{ ui.button(_("Keep mine"), "quiet", type="button", id="keep-local-values") }}
       {{ ui.button(_("Take theirs"), "quiet", type="button", id="keep-remote-values") }}
