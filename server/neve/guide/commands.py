@@ -2,7 +2,7 @@ from pathlib import Path
 
 import click
 
-from neve.cli import CommandGroup, dry_run_option, open_transaction, print_json
+from neve.cli import INPUT_DIRECTORY, CommandGroup, dry_run_option, open_transaction, print_json
 from neve.database import JsonObject
 from neve.guide.importer import import_guide
 from neve.guide.reader import SourceChapter, SourcePage, read_guide_directory
@@ -11,7 +11,7 @@ cli = CommandGroup("guide", help="Manage the guidebook.")
 
 
 @cli.command("import")
-@click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.argument("directory", type=INPUT_DIRECTORY)
 @dry_run_option
 def import_guide_directory(directory: Path, dry_run: bool) -> None:
     """Load chapters and pages from Markdown files, with their images.

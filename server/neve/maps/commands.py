@@ -2,7 +2,7 @@ from pathlib import Path
 
 import click
 
-from neve.cli import INPUT_FILE, CommandGroup, open_transaction
+from neve.cli import INPUT_FILE, OUTPUT_DIRECTORY, CommandGroup, open_transaction
 from neve.maps.importer import import_terrain
 from neve.maps.progress_bar import show_progress_bar
 from neve.terrain.build import build_archives_from_files
@@ -51,11 +51,7 @@ def import_terrain_files(model_path: Path, osm_path: Path | None, bbox: Bounds |
 @model_argument
 @osm_option
 @bbox_option
-@click.option(
-    "--output-directory",
-    required=True,
-    type=click.Path(file_okay=False, writable=True, path_type=Path),
-)
+@click.option("--output-directory", required=True, type=OUTPUT_DIRECTORY)
 def build_terrain_archives(
     model_path: Path, osm_path: Path | None, bbox: Bounds | None, output_directory: Path
 ) -> None:

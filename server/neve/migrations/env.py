@@ -4,6 +4,7 @@ from typing import Any, Literal
 
 from alembic import context
 
+from neve.cli import report_failures
 from neve.database import UtcDateTime
 from neve.extensions import db
 
@@ -15,7 +16,7 @@ def render_item(item_type: str, item: Any, autogen_context: Any) -> str | Litera
     return False
 
 
-with db.engine.connect() as connection:
+with report_failures(), db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=db.metadata, render_item=render_item)
     with context.begin_transaction():
         context.run_migrations()

@@ -2,7 +2,14 @@ from pathlib import Path
 
 import click
 
-from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
+from neve.cli import (
+    INPUT_DIRECTORY,
+    INPUT_FILE,
+    CommandGroup,
+    dry_run_option,
+    open_transaction,
+    print_json,
+)
 from neve.routes.importer import import_routes
 from neve.routes.lines import read_route_lines
 from neve.routes.models import Route
@@ -14,7 +21,7 @@ cli = CommandGroup("routes", help="Manage ascent and descent routes.")
 @click.argument("path", metavar="FILE", type=INPUT_FILE)
 @click.option(
     "--photo-directory",
-    type=click.Path(exists=True, file_okay=False, path_type=Path),
+    type=INPUT_DIRECTORY,
     help="Directory of the files that the `photos` property names. Default: photos/ beside FILE.",
 )
 @dry_run_option
