@@ -9,7 +9,10 @@ from typing import BinaryIO, Protocol
 import boto3
 from flask import Flask, current_app
 
+from neve.config import ConfigurationError
+
 CHUNK_SIZE_BYTES = 256 * 1024
+DEFAULT_DIRECTORY = "~/.local/share/neve/files"
 
 
 class Storage(Protocol):
@@ -78,8 +81,11 @@ def init_storage(app: Flask) -> None:
     if app.config["S3_BUCKET"]:
         storage = S3Storage(app.config["S3_BUCKET"], app.config["S3_ENDPOINT_URL"])
     else:
-        directory = app.config["STORAGE_DIRECTORY"] or "~/.local/share/neve/files"
-        storage = LocalStorage(Path(directory).expanduser())
+        directory = Path(app.config["STORAGE_DIRECTORY"] or DEFAULT_DIRECTORY).expanduser()
+        # An import run from another working directory would publish a map with no files.
+        if not directory.is_absolute():
+            raise ConfigurationError(f"STORAGE_DIRECTORY must be absolute, got '{directory}'.")
+        storage = LocalStorage(directory)
     app.extensions["storage"] = storage
 
 

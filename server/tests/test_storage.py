@@ -5,6 +5,7 @@ import pytest
 from moto import mock_aws
 
 from neve.app import create_app
+from neve.config import ConfigurationError
 from neve.storage import CHUNK_SIZE_BYTES
 
 
@@ -59,3 +60,8 @@ def test_failed_write_leaves_no_partial_file(storage):
 
     with pytest.raises(FileNotFoundError):
         storage.read_range("a.webp", 0, 1)
+
+
+def test_relative_directory_is_refused(environment):
+    with pytest.raises(ConfigurationError, match="STORAGE_DIRECTORY must be absolute, got 'files'"):
+        create_app(environment | {"STORAGE_DIRECTORY": "files"})
