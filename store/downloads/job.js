@@ -21,13 +21,17 @@ function waitUnlessAborted(promise, signal) {
   return Promise.race([promise, abortEvent]);
 }
 
+function getSyncFailureReason(resources) {
+  const hasWriteFailed = ({ entry, isStored, hasFailed }) => entry && !isStored && !hasFailed;
+  if (resources.some(hasWriteFailed)) return 'storage';
+  return resources.some(({ hasServerError }) => hasServerError) ? 'server' : 'connection';
+}
+
 function syncText() {
   return async (dispatch, getState) => {
     if (await dispatch(refreshResources(TEXT_RESOURCE_NAMES))) return;
-    const hasWriteFailed = TEXT_RESOURCE_NAMES.map((name) => selectResource(getState(), name)).some(
-      ({ entry, isStored, hasFailed }) => entry && !isStored && !hasFailed,
-    );
-    throw new DownloadError(hasWriteFailed ? 'storage' : 'connection', 'Cannot sync the text.');
+    const resources = TEXT_RESOURCE_NAMES.map((name) => selectResource(getState(), name));
+    throw new DownloadError(getSyncFailureReason(resources), 'Cannot sync the text.');
   };
 }
 

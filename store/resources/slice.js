@@ -11,6 +11,8 @@ const INITIAL_RESOURCE = {
   isStored: false,
   isLoading: false,
   hasFailed: false,
+  /** The last request ended with an HTTP error status. */
+  hasServerError: false,
 };
 
 export const resourcesSlice = createSlice({
@@ -34,10 +36,11 @@ export const resourcesSlice = createSlice({
         isStored,
         isLoading: false,
         hasFailed: false,
+        hasServerError: false,
       });
     },
-    failRequest(resources, { payload: { name } }) {
-      Object.assign(resources[name], { isLoading: false, hasFailed: true });
+    failRequest(resources, { payload: { name, hasServerError } }) {
+      Object.assign(resources[name], { isLoading: false, hasFailed: true, hasServerError });
     },
   },
 });

@@ -64,8 +64,8 @@ function requestResource(name) {
       let entry;
       try {
         entry = await fetchEntry(services, name, resource.entry);
-      } catch {
-        dispatch(failRequest({ name }));
+      } catch (error) {
+        dispatch(failRequest({ name, hasServerError: Boolean(error.response) }));
         return false;
       }
       const document = getCacheDocument(services.api, name);

@@ -33,9 +33,26 @@ it.each([
 });
 
 it('is not ready until the text is stored', async () => {
-  const phone = await launchAndDownload({ '/routes': 500 });
+  const phone = await launchAndDownload({ '/routes': () => Promise.reject(new Error('Timeout.')) });
 
   expect(phone.getDownload()).toMatchObject({ status: 'queued', progress: 1 });
+});
+
+it('fails with the reason "server" if a text endpoint keeps answering 500', async () => {
+  const phone = await launchAndDownload({ '/routes': 500 });
+
+  await advanceTime(5000);
+
+  expect(phone.getDownload()).toMatchObject({ status: 'failed', failureReason: 'server' });
+});
+
+it('completes if a text endpoint recovers from a 500', async () => {
+  const phone = await launchAndDownload({ '/routes': 500 });
+
+  phone.server.responses['/routes'] = buildRoutesResponse();
+  await advanceTime(1000);
+
+  expect(phone.getDownload().status).toBe('ready');
 });
 
 it('restores 3 MB of geometry although a key-value entry holds 2 MB at most', async () => {
