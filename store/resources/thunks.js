@@ -46,8 +46,9 @@ function isOlderResponse(data, cachedData, nowMs) {
 async function fetchEntry({ api, clock }, name, cachedEntry) {
   const { path, getQuery, mergeData } = RESOURCES[name];
   const query = cachedEntry ? getQuery?.(cachedEntry.data) : undefined;
-  const response = await api.getJson(path, { query, etag: cachedEntry?.etag });
+  // Read before the request: a suspended app can receive the response hours after it was sent.
   const savedAt = clock.getTime();
+  const response = await api.getJson(path, { query, etag: cachedEntry?.etag });
   if (response.isNotModified) return { ...cachedEntry, savedAt };
   if (cachedEntry && isOlderResponse(response.data, cachedEntry.data, savedAt)) {
     throw new Error(`GET ${path} returned a response older than the cache entry.`);

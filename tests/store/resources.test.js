@@ -126,3 +126,17 @@ it('shows a response that storage refuses', async () => {
 
   expect(getRevision()).toBe(2);
 });
+
+it('dates a response from its request if the app was suspended in between', async () => {
+  const { server, store, setTime, refreshBulletin } = await loadBulletin();
+  server.responses['/bulletin'] = () => {
+    setTime('2027-01-13T20:00:00Z');
+    return AMENDED_RESPONSE;
+  };
+
+  await refreshBulletin();
+
+  expect(selectCacheStatus(store.getState(), ['bulletin']).savedAt).toBe(
+    Date.parse('2027-01-13T14:00:00Z'),
+  );
+});
