@@ -45,6 +45,21 @@ it('does not show the coordinates of a fix that is 5 minutes old', async () => {
   expect(screen.getByText('Finding your position…')).toBeVisible();
 });
 
+it.each([
+  ['Location is turned off', { hasLocationServices: false }],
+  ['Névé has no access to your position', { locationPermission: 'denied' }],
+])('replaces the coordinates with "%s" once the GPS has stopped', async (expected, values) => {
+  const { switches, setTime } = await renderEmergency({
+    locationPermission: 'granted',
+    position: { point: POINT },
+  });
+
+  switches.setValues(values);
+  await flushUpdates(() => setTime('2027-01-13T14:00:30Z'));
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
 it('does not prompt for location permission', async () => {
   const { switches } = await renderEmergency({ position: { point: POINT } });
 
