@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getCalendarDate } from './time';
@@ -29,10 +30,16 @@ export function createRelativeTimeFormatters({ t, formatters, nowMs, today, time
     return key ? t(`conditions.time.${key}`) : null;
   }
 
-  /** "Wed Jan 13", which does not wrap, or "March 1, 2026". */
-  function formatAbsoluteDate(date) {
-    if (getDayDistance(date) > MAX_DAYS_WITHOUT_YEAR) return formatCalendarDate(date, 'long');
-    return formatCalendarDate(date).replaceAll(' ', '\u00A0');
+  /** "Wed Jan 13" or another `dateStyle`, which does not wrap, or else "March 1, 2026". */
+  function formatAbsoluteDate(date, dateStyle) {
+    const isThisYear = isSameYear(parseISO(date), parseISO(today));
+    return isThisYear && getDayDistance(date) <= MAX_DAYS_WITHOUT_YEAR
+      ? formatCalendarDate(date, dateStyle).replaceAll(' ', '\u00A0')
+      : formatCalendarDate(date, 'long');
+  }
+
+  function formatInstantDate(instant, dateStyle) {
+    return formatAbsoluteDate(getCalendarDate(instant, timeZone), dateStyle);
   }
 
   /** "Today", "Fri 15" or "Mar 1". */
@@ -62,7 +69,7 @@ export function createRelativeTimeFormatters({ t, formatters, nowMs, today, time
   /** "Tue Jan 12 at 18:00 EST". */
   function formatTimestamp(instant) {
     return t('conditions.time.dayAtTime', {
-      day: formatAbsoluteDate(getCalendarDate(instant, timeZone)),
+      day: formatInstantDate(instant),
       time: `${formatTime(instant)}\u00A0${formatTimeZone(instant)}`,
     });
   }
@@ -85,6 +92,7 @@ export function createRelativeTimeFormatters({ t, formatters, nowMs, today, time
     formatDayAndDate,
     formatDayName,
     formatDayTime,
+    formatInstantDate,
     formatTimeAndAge,
     formatTimestamp,
   };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import useFormat from '../../hooks/useFormat';
+import useRelativeTime from '../../hooks/useRelativeTime';
 import { selectIsOnline } from '../../store/device';
 import { selectSectorDownload } from '../../store/downloads/selectors';
 import { checkForUpdate } from '../../store/downloads/thunks';
@@ -25,7 +26,8 @@ function hasSamePercentAndState(firstDownload, secondDownload) {
 /** The lines under a sector's name: the only part of its card that progress renders, once a percent. */
 export default function SectorDetails({ sector, stateName }) {
   const { t } = useTranslation();
-  const { formatBytes, formatDate } = useFormat();
+  const { formatBytes } = useFormat();
+  const { formatInstantDate } = useRelativeTime();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const download = useSelector(
@@ -62,7 +64,7 @@ export default function SectorDetails({ sector, stateName }) {
       </AppText>
       {download.isUsable && !download.isQueued && (
         <AppText variant="caption" color="textSecondary">
-          {t('offline.savedOn', { date: formatDate(download.downloadedAt, 'monthDay') })}
+          {t('offline.savedOn', { date: formatInstantDate(download.downloadedAt, 'monthDay') })}
         </AppText>
       )}
       {stateName === 'downloading' && (

@@ -5,6 +5,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../assets/styles/tokens';
 import useFormat from '../../hooks/useFormat';
+import useRelativeTime from '../../hooks/useRelativeTime';
 import { selectIsOnline } from '../../store/device';
 import { selectCacheStatus } from '../../store/resources/selectors';
 import { refreshResources } from '../../store/resources/thunks';
@@ -15,7 +16,8 @@ import Touchable from '../ui/Touchable';
 /** States when the named resources were saved, unless the server has just confirmed all of them. */
 export default function SavedAtBanner({ resourceNames }) {
   const { t } = useTranslation();
-  const { formatTime, formatDate } = useFormat();
+  const { formatTime } = useFormat();
+  const { formatInstantDate } = useRelativeTime();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const { savedAt, isLoading } = useSelector(
@@ -24,7 +26,10 @@ export default function SavedAtBanner({ resourceNames }) {
   );
   if (savedAt === null) return null;
 
-  const savedAtText = t('common.savedAt', { time: formatTime(savedAt), date: formatDate(savedAt) });
+  const savedAtText = t('common.savedAt', {
+    time: formatTime(savedAt),
+    date: formatInstantDate(savedAt),
+  });
   return (
     <View style={styles.banner}>
       <Icon icon={faClockRotateLeft} size={13} />
