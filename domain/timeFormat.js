@@ -48,11 +48,13 @@ export function createTimeFormatters(language, timeZone) {
   const { locale, timePattern, datePatterns, dayUnit, formatElapsed } = CONVENTIONS[language];
   const formatInstant = (instant, pattern) =>
     formatInTimeZone(instant, timeZone, pattern, { locale });
+  const zoneFormat = new Intl.DateTimeFormat(locale.code, { timeZone, timeZoneName: 'short' });
 
   return {
     formatTime: (instant) => formatInstant(instant, timePattern),
     formatWeekdayTime: (instant) => formatInstant(instant, `EEE ${timePattern}`),
-    formatTimeZone: (instant) => formatInstant(instant, 'zzz'),
+    // The pattern 'zzz' uses formatToParts, which in Hermes on iOS shortens "GMT-7" to "GMT".
+    formatTimeZone: (instant) => zoneFormat.format(getEpochMs(instant)).split(/\s/).at(-1),
     formatDate: (instant, dateStyle = 'short') => formatInstant(instant, datePatterns[dateStyle]),
     formatCalendarDate: (calendarDate, dateStyle = 'short') =>
       format(parseISO(calendarDate), datePatterns[dateStyle], { locale }),
