@@ -4,7 +4,7 @@ import { frCA } from 'date-fns/locale/fr-CA';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz';
 
-import { DAY_MS, getEpochMs, HOUR_MS, MINUTE_MS } from './time';
+import { DAY_MS, getCalendarDate, getEpochMs, HOUR_MS, MINUTE_MS } from './time';
 
 const CONVENTIONS = {
   en: {
@@ -19,6 +19,7 @@ const CONVENTIONS = {
       long: 'MMMM d, yyyy',
     },
     dayUnit: 'd',
+    addOrdinalSuffix: (date) => date,
     formatElapsed: (duration) => `${duration} ago`,
   },
   fr: {
@@ -33,6 +34,7 @@ const CONVENTIONS = {
       long: 'd MMMM yyyy',
     },
     dayUnit: 'j',
+    addOrdinalSuffix: (date) => date.replace(/\b1\b/, '1er'),
     formatElapsed: (duration) => `il y a ${duration}`,
   },
 };
@@ -45,19 +47,22 @@ function formatDuration(durationMs, dayUnit) {
 
 /** `dateStyle` is a key of `datePatterns`. */
 export function createTimeFormatters(language, timeZone) {
-  const { locale, timePattern, datePatterns, dayUnit, formatElapsed } = CONVENTIONS[language];
+  const { locale, timePattern, datePatterns, dayUnit, addOrdinalSuffix, formatElapsed } =
+    CONVENTIONS[language];
   const formatInstant = (instant, pattern) =>
     formatInTimeZone(instant, timeZone, pattern, { locale });
   const zoneFormat = new Intl.DateTimeFormat(locale.code, { timeZone, timeZoneName: 'short' });
+  const formatCalendarDate = (calendarDate, dateStyle = 'short') =>
+    addOrdinalSuffix(format(parseISO(calendarDate), datePatterns[dateStyle], { locale }));
 
   return {
     formatTime: (instant) => formatInstant(instant, timePattern),
     formatWeekdayTime: (instant) => formatInstant(instant, `EEE ${timePattern}`),
     // The pattern 'zzz' uses formatToParts, which in Hermes on iOS shortens "GMT-7" to "GMT".
     formatTimeZone: (instant) => zoneFormat.format(getEpochMs(instant)).split(/\s/).at(-1),
-    formatDate: (instant, dateStyle = 'short') => formatInstant(instant, datePatterns[dateStyle]),
-    formatCalendarDate: (calendarDate, dateStyle = 'short') =>
-      format(parseISO(calendarDate), datePatterns[dateStyle], { locale }),
+    formatDate: (instant, dateStyle) =>
+      formatCalendarDate(getCalendarDate(instant, timeZone), dateStyle),
+    formatCalendarDate,
     formatAge: (instant, nowMs) =>
       formatElapsed(formatDuration(nowMs - getEpochMs(instant), dayUnit)),
   };

@@ -9,3 +9,13 @@ it.each([
 
   expect(formatTimeZone('2027-01-12T23:00:00Z')).toBe(expected);
 });
+
+it.each([
+  ['fr', '2027-03-01', '1er mars 2027'],
+  ['fr', '2027-03-11', '11 mars 2027'],
+  ['en', '2027-03-01', 'March 1, 2027'],
+])('writes a date in %s: %s is %s', (language, calendarDate, expected) => {
+  const { formatCalendarDate } = createTimeFormatters(language, 'America/Toronto');
+
+  expect(formatCalendarDate(calendarDate, 'long')).toBe(expected);
+});
