@@ -27,7 +27,11 @@ def import_routes(lines: list[RouteLine], photo_directory: Path) -> list[Route]:
     A value that the file omits is kept, and a route that an editor unpublished stays unpublished.
     """
     routes = match_routes(lines, load_routes_for_update())
-    incomplete_routes = [route for route in routes if not route.is_complete]
+    publishable_routes = [
+        route
+        for route, line in zip(routes, lines, strict=True)
+        if not route.is_complete and not _has_outdated_class(route, line)
+    ]
     with edit_routes(routes):
         _apply_lines(routes, lines)
         photo_names = dict.fromkeys(name for line in lines for name in line.photo_names)
@@ -35,7 +39,7 @@ def import_routes(lines: list[RouteLine], photo_directory: Path) -> list[Route]:
         for route, line in zip(routes, lines, strict=True):
             if line.photo_names:
                 set_route_photos(route, [photos[name] for name in line.photo_names])
-        for route in incomplete_routes:
+        for route in publishable_routes:
             route.is_published = route.is_complete
     return routes
 
@@ -74,14 +78,22 @@ def _apply_lines(routes: list[Route], lines: list[RouteLine]) -> None:
 
 
 def _copy_line(route: Route, line: RouteLine) -> None:
-    # The stored ATES class and edited cells describe the stored line, not other terrain.
-    if route.geometry and not is_nearby(route.geometry, line.simplified_geometry):
+    if _has_moved(route, line):
         route.edited_cells = None
-        if "ates" not in line.attributes:
-            route.is_published = False
+    if _has_outdated_class(route, line):
+        route.is_published = False
     route.geometry = line.simplified_geometry
     for column_name, value in line.attributes.items():
         setattr(route, column_name, value)
+
+
+def _has_moved(route: Route, line: RouteLine) -> bool:
+    return bool(route.geometry) and not is_nearby(route.geometry, line.simplified_geometry)
+
+
+def _has_outdated_class(route: Route, line: RouteLine) -> bool:
+    """The stored ATES class describes the stored line, not other terrain."""
+    return "ates" not in line.attributes and _has_moved(route, line)
 
 
 def _select_sector_id(route: Route, line: RouteLine, sectors: dict[str, Sector]) -> str | None:

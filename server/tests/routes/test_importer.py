@@ -127,6 +127,12 @@ def test_line_moved_without_an_ates_class_is_withdrawn_and_keeps_its_class():
     assert (route.is_published, route.ates) == (False, "simple")
 
 
+def test_completed_draft_is_not_published_with_the_class_of_its_previous_line():
+    import_route(id="bowl", ates="simple", difficulty=None)
+
+    assert not import_route(DISTANT_DESCENT, id="bowl", ates=None, difficulty=2).is_published
+
+
 def test_line_moved_with_an_ates_class_stays_published():
     import_route(id="bowl", ates="simple")
 
