@@ -2,20 +2,18 @@
 
 import time
 from collections.abc import Callable, Mapping
-from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
 from itertools import cycle
-from typing import Any
 from urllib.parse import parse_qs, urlencode, urljoin, urlsplit
 
 import requests
 import urllib3
-from requests.adapters import HTTPAdapter
 from werkzeug.http import parse_date
 
 from neve.errors import InputError
+from neve.feeds.adapter import open_adapter
 from neve.feeds.addresses import resolve_permitted_addresses
 
 USER_AGENT = "Neve/1.0 (backcountry ski guide)"
@@ -84,21 +82,6 @@ def validate_url(url: str) -> None:
     _prepare_request(url, params=None, headers=None)
 
 
-class _PinnedAdapter(HTTPAdapter):
-    """Connects to a checked address, so that a second DNS answer cannot replace it."""
-
-    def __init__(self, address: str) -> None:
-        super().__init__()
-        self.address = address
-
-    def build_connection_pool_key_attributes(self, *args: Any, **kwargs: Any) -> Any:
-        host_options, pool_options = super().build_connection_pool_key_attributes(*args, **kwargs)
-        return (
-            {**host_options, "host": self.address},
-            {**pool_options, "server_hostname": host_options["host"]},
-        )
-
-
 def _prepare_request(
     url: str, params: Mapping[str, str] | None, headers: Mapping[str, str] | None
 ) -> requests.PreparedRequest:
@@ -143,14 +126,14 @@ def _send_request(
 ) -> FetchResult | _Redirect:
     # A Session would read the body of a redirect without any size limit.
     with (
-        closing(_PinnedAdapter(address)) as adapter,
+        open_adapter(address, deadline) as adapter,
         adapter.send(request, stream=True, timeout=SOCKET_TIMEOUT_S) as response,
     ):
         if response.is_redirect:
             return _read_redirect(response)
         if response.status_code != HTTPStatus.OK:
             raise _StatusError(response.status_code)
-        content = _read_content(response, max_bytes, deadline)
+        content = _read_content(response, max_bytes)
         return FetchResult(content, parse_date(response.headers.get("Last-Modified")))
 
 
@@ -161,16 +144,13 @@ def _read_redirect(response: requests.Response) -> _Redirect:
         raise InputError("The URL redirects to an invalid address.") from error
 
 
-def _read_content(response: requests.Response, max_bytes: int, deadline: float) -> bytes:
+def _read_content(response: requests.Response, max_bytes: int) -> bytes:
     content = bytearray()
-    # `read1` returns after one socket read, so a slow sender cannot outlast `deadline`.
     while chunk := response.raw.read1(CHUNK_SIZE_BYTES, decode_content=True):
         content += chunk
         if len(content) + (response.raw.length_remaining or 0) > max_bytes:
             limit_mb = max_bytes // 1_000_000
             raise InputError("The response is larger than %(limit)s MB.", limit=limit_mb)
-        if time.monotonic() > deadline:
-            raise requests.Timeout
     return bytes(content)
 
 

@@ -1,6 +1,8 @@
 import gzip
 import socket
 import ssl
+import time
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 import pytest
@@ -80,6 +82,39 @@ def test_silent_server_times_out(monkeypatch):
         fetch_url(f"http://{MOCK_HOST}:{server.getsockname()[1]}/")
 
     assert str(error.value) == "The request to 127.0.0.1 timed out."
+
+
+def send_slowly(server, preamble):
+    """Answer one request a byte at a time. Return whether the client disconnected."""
+    connection, _ = server.accept()
+    with connection:
+        try:
+            connection.sendall(preamble)
+            for _ in range(1000):
+                connection.sendall(b"0")
+                time.sleep(0.01)
+        except ConnectionError:
+            return True
+    return False
+
+
+@pytest.mark.parametrize(
+    "preamble",
+    [
+        pytest.param(b"HTTP/1.1 200 OK\r\nServer: ", id="header"),
+        pytest.param(b"HTTP/1.1 200 OK\r\nTransfer-Encoding: chunked\r\n\r\n", id="chunk size"),
+        pytest.param(b"HTTP/1.0 200 OK\r\n\r\n", id="body"),
+    ],
+)
+def test_slow_sender_is_disconnected_at_the_total_timeout(monkeypatch, preamble):
+    monkeypatch.setattr(http, "TOTAL_TIMEOUT_S", 0.05)
+
+    with socket.create_server((MOCK_HOST, 0)) as server, ThreadPoolExecutor() as executor:
+        was_disconnected = executor.submit(send_slowly, server, preamble)
+        with pytest.raises(InputError, match="timed out"):
+            fetch_url(f"http://{MOCK_HOST}:{server.getsockname()[1]}/")
+
+    assert was_disconnected.result()
 
 
 def test_body_that_outlasts_the_total_timeout_times_out(serve_content, monkeypatch):
