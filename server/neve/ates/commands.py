@@ -5,6 +5,8 @@ import click
 from neve.ates.importer import count_ratings, parse_zones
 from neve.ates.service import delete_area, import_area
 from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
+from neve.geodata.limits import MAX_FILE_SIZE_MB
+from neve.inputs.files import read_input_file
 
 cli = CommandGroup("ates", help="Manage the avalanche terrain exposure ratings.")
 
@@ -15,7 +17,7 @@ cli = CommandGroup("ates", help="Manage the avalanche terrain exposure ratings."
 @dry_run_option
 def import_zone_file(path: Path, area_name: str | None, dry_run: bool) -> None:
     """Replace the zones of one area with those of a KMZ, KML or GeoJSON file."""
-    zones = parse_zones(path.read_bytes(), path.name)
+    zones = parse_zones(read_input_file(path, MAX_FILE_SIZE_MB), path.name)
     if dry_run:
         print_json(count_ratings(zones))
         return

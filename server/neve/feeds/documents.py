@@ -1,22 +1,12 @@
 """Reads third-party JSON. A value that is missing or has another type reads as empty."""
 
-import json
 import re
 from datetime import UTC, datetime
 from typing import Any
 
-from neve.errors import InputError
-
 MAX_NUMBER = 1e9
 # PostgreSQL stores neither NUL nor unpaired surrogates.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
-
-
-def parse_json(content: bytes) -> Any:
-    try:
-        return json.loads(content)
-    except (ValueError, RecursionError) as error:
-        raise InputError("The content is not valid JSON.") from error
 
 
 def get_value(document: Any, path: str) -> Any:

@@ -1,7 +1,8 @@
 """GeoJSON, including the `crs` member that QGIS and GDAL write."""
 
-import json
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Any
 
 import shapely
@@ -14,21 +15,31 @@ from shapely.geometry.base import BaseGeometry
 from neve.errors import InputError
 from neve.geodata.features import Feature
 from neve.geodata.positions import parse_position
+from neve.inputs.json_content import parse_json
 
 NAME_PROPERTIES = ("name", "Name", "NAME", "title", "nom", "Nom", "NOM", "polygon_name")
 
 
 def parse_geojson(content: bytes) -> list[Feature]:
-    try:
-        document = json.loads(content)
-    except (ValueError, RecursionError) as error:
-        raise InputError("The file is not valid JSON: %(cause)s.", cause=error) from error
+    document = parse_json(content)
     if not isinstance(document, dict) or "type" not in document:
         raise InputError("The file is JSON but not GeoJSON: it has no `type` member.")
-    try:
+    with _report_invalid_member("crs"):
         transformer = _create_transformer(document.get("crs"))
-        members = _list_feature_members(document)
-        return [_parse_feature(member, transformer) for member in members if member.get("geometry")]
+    with _report_invalid_member("features"):
+        members = list(_list_feature_members(document))
+    features = []
+    for index, member in enumerate(members):
+        with _report_invalid_member(f"features[{index}]" if "features" in document else "geometry"):
+            if member.get("geometry"):
+                features.append(_parse_feature(member, transformer))
+    return features
+
+
+@contextmanager
+def _report_invalid_member(name: str) -> Iterator[None]:
+    try:
+        yield
     except InputError:
         raise
     except (
@@ -39,7 +50,9 @@ def parse_geojson(content: bytes) -> list[Feature]:
         RecursionError,
         ShapelyError,
     ) as error:
-        raise InputError("The file is not valid GeoJSON: %(cause)s.", cause=repr(error)) from error
+        raise InputError(
+            "The file is not valid GeoJSON: `%(name)s` is incomplete or malformed.", name=name
+        ) from error
 
 
 def _list_feature_members(document: dict[str, Any]) -> list[dict[str, Any]]:

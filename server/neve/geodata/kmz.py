@@ -17,7 +17,7 @@ def extract_kml_documents(content: bytes) -> list[bytes]:
             return [_read_member(archive, member) for member in members]
     except (BadZipFile, zlib.error, EOFError, RuntimeError) as error:
         raise InputError(
-            "The file is not a readable KMZ archive: %(cause)s.", cause=error
+            "The file is not a readable KMZ archive: it is damaged, encrypted or in another format."
         ) from error
 
 

@@ -13,14 +13,14 @@ from neve.geodata.gpx import parse_gpx
 from neve.geodata.kml import parse_kml
 from neve.geodata.kmz import extract_kml_documents
 from neve.geodata.limits import MAX_FILE_SIZE_MB, MAX_POINT_COUNT
+from neve.inputs.files import validate_file_size
 
 FILE_EXTENSIONS = ("gpx", "kml", "kmz", "geojson", "json", "xml")
 
 
 def read_features(content: bytes, file_name: str) -> list[Feature]:
     """Return the features that have a geometry. The extension of `file_name` selects the format."""
-    if len(content) > MAX_FILE_SIZE_MB * 1_000_000:
-        raise InputError("The file is larger than %(limit)s MB.", limit=MAX_FILE_SIZE_MB)
+    validate_file_size(len(content), MAX_FILE_SIZE_MB)
     if not content.strip():
         raise InputError("The file is empty.")
     features = _parse_features(content, file_name)
@@ -43,8 +43,18 @@ def _parse_features(content: bytes, file_name: str) -> list[Feature]:
 def _parse_xml(content: bytes) -> Element:
     try:
         return ElementTree.fromstring(content.lstrip())
-    except (ParseError, ValueError, LookupError) as error:
-        raise InputError("The file is not valid XML: %(cause)s.", cause=error) from error
+    except ParseError as error:
+        line, column = error.position
+        raise InputError(
+            "The file is not valid XML at line %(line)s, column %(column)s.",
+            line=line,
+            column=column + 1,
+        ) from error
+    except (ValueError, LookupError) as error:
+        raise InputError(
+            "The file declares an XML entity or an unsupported encoding (%(type)s).",
+            type=type(error).__name__,
+        ) from error
 
 
 def _parse_xml_features(root: Element) -> list[Feature]:

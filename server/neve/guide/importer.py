@@ -2,7 +2,6 @@
 
 from pathlib import Path
 
-from neve.errors import InputError
 from neve.extensions import db
 from neve.files.service import get_file_url
 from neve.guide import service
@@ -11,6 +10,8 @@ from neve.guide.documents import Document
 from neve.guide.markdown import replace_image_targets
 from neve.guide.models import GuideChapter, GuidePage
 from neve.guide.reader import SourceChapter, SourcePage
+from neve.inputs.files import name_file_in_errors, read_input_file
+from neve.photos.images import MAX_IMAGE_SIZE_MB
 from neve.photos.service import save_photo
 
 
@@ -27,10 +28,8 @@ def import_guide(source_chapters: list[SourceChapter]) -> None:
 
 
 def _store_image(path: Path) -> str:
-    try:
-        return get_file_url(save_photo(path.read_bytes()).key)
-    except InputError as error:
-        raise InputError("%(file_name)s: %(cause)s", file_name=path.name, cause=error) from error
+    with name_file_in_errors(path.name):
+        return get_file_url(save_photo(read_input_file(path, MAX_IMAGE_SIZE_MB)).key)
 
 
 def _save_chapter(source: SourceChapter) -> GuideChapter:

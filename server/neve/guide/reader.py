@@ -13,6 +13,7 @@ from slugify import slugify
 
 from neve.errors import InputError
 from neve.guide.documents import EMPTY_DOCUMENT, Document, get_path_key, read_document
+from neve.inputs.files import name_file_in_errors
 
 _NUMBERED_NAME_PATTERN = re.compile(r"(?P<number>[0-9]+)(?P<label>.*)")
 _FILE_NAME_PATTERN = re.compile(r"(?P<name>.+)[._-](?P<language>fr|en)\.md", re.IGNORECASE)
@@ -45,14 +46,12 @@ def read_guide_directory(root_directory: Path) -> list[SourceChapter]:
     # Chapter directory name → file name without its language → language → document.
     documents: dict[str, dict[str, dict[str, Document]]] = {}
     for path in _list_markdown_paths(root_directory):
-        try:
+        with name_file_in_errors(path):
             chapter_name, file_name, language = _parse_path(path)
             translations = documents.setdefault(chapter_name, {}).setdefault(file_name, {})
             if language in translations:
                 raise InputError("Another file has the same name and language.")
             translations[language] = read_document(root_directory / path, paths_by_key)
-        except InputError as error:
-            raise InputError("%(file_name)s: %(cause)s", file_name=path, cause=error) from error
     if not documents:
         raise InputError("The directory has no Markdown file.")
 

@@ -8,6 +8,7 @@ from pillow_heif import register_heif_opener
 
 from neve.errors import InputError
 from neve.files.service import store_file
+from neve.inputs.files import validate_file_size
 
 MAX_IMAGE_SIZE_MB = 30
 MAX_IMAGE_MEGAPIXELS = 70
@@ -61,8 +62,7 @@ def store_image(
 
 
 def _decode_image(content: bytes, max_side_px: int) -> Image.Image:
-    if len(content) > MAX_IMAGE_SIZE_MB * 1_000_000:
-        raise InputError("The image is larger than %(limit)s MB.", limit=MAX_IMAGE_SIZE_MB)
+    validate_file_size(len(content), MAX_IMAGE_SIZE_MB)
     try:
         image = Image.open(BytesIO(content), formats=INPUT_FORMATS)
         if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
@@ -75,7 +75,7 @@ def _decode_image(content: bytes, max_side_px: int) -> Image.Image:
     except UnidentifiedImageError as error:
         raise InputError("The file is not a JPEG, PNG, WebP, HEIC or GIF image.") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
-        raise InputError("The image is damaged: %(cause)s.", cause=error) from error
+        raise InputError("The image is damaged or incomplete.") from error
 
 
 def _normalize_image(image: Image.Image, max_side_px: int) -> Image.Image:

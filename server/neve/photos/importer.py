@@ -1,6 +1,5 @@
 """Loads photos and their captions from a directory."""
 
-import json
 from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
@@ -11,8 +10,10 @@ from werkzeug.security import safe_join
 
 from neve.api.schemas import load_input
 from neve.errors import InputError
+from neve.inputs.files import name_file_in_errors, read_input_file
+from neve.inputs.json_content import parse_json
 from neve.photos.errors import name_photo_in_errors
-from neve.photos.images import ConvertedImage, convert_image
+from neve.photos.images import MAX_IMAGE_SIZE_MB, ConvertedImage, convert_image
 from neve.photos.models import MAX_CAPTION_LENGTH, Photo
 from neve.photos.service import save_converted_photo
 
@@ -43,14 +44,12 @@ def _convert_file(directory: Path, file_name: str) -> ConvertedImage:
     with name_photo_in_errors(file_name):
         if path is None or not Path(path).is_file():
             raise InputError("The file is not in %(directory)s.", directory=directory)
-        return convert_image(Path(path).read_bytes())
+        return convert_image(read_input_file(Path(path), MAX_IMAGE_SIZE_MB))
 
 
 def _read_captions(path: Path) -> dict[str, dict[str, str]]:
     if not path.exists():
         return {}
-    try:
-        entries = load_input(CaptionSchema(many=True), json.loads(path.read_bytes()))
-    except ValueError as error:
-        raise InputError("%(name)s is invalid: %(cause)s", name=path.name, cause=error) from error
+    with name_file_in_errors(path.name):
+        entries = load_input(CaptionSchema(many=True), parse_json(path.read_bytes()))
     return {entry.pop("file"): entry for entry in entries}

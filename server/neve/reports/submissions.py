@@ -13,8 +13,8 @@ from neve.feeds.documents import (
     get_text,
     get_value,
     get_web_url,
-    parse_json,
 )
+from neve.inputs.json_content import parse_json
 
 MAX_TITLE_LENGTH = 100
 MAX_SUMMARY_LENGTH = 400

@@ -10,6 +10,8 @@ from neve.cli import (
     open_transaction,
     print_json,
 )
+from neve.geodata.limits import MAX_FILE_SIZE_MB
+from neve.inputs.files import read_input_file
 from neve.routes.importer import import_routes
 from neve.routes.lines import read_route_lines
 from neve.routes.models import Route
@@ -27,7 +29,7 @@ cli = CommandGroup("routes", help="Manage ascent and descent routes.")
 @dry_run_option
 def import_route_file(path: Path, photo_directory: Path | None, dry_run: bool) -> None:
     """Create or update a route for each line of a GPX, KML, KMZ or GeoJSON file."""
-    lines = read_route_lines(path.read_bytes(), path.name)
+    lines = read_route_lines(read_input_file(path, MAX_FILE_SIZE_MB), path.name)
     if dry_run:
         print_json(
             [

@@ -3,6 +3,8 @@ from pathlib import Path
 import click
 
 from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
+from neve.geodata.limits import MAX_FILE_SIZE_MB
+from neve.inputs.files import read_input_file
 from neve.maps.progress_bar import show_progress_bar
 from neve.maps.service import find_range_map
 from neve.sectors.importer import parse_sectors
@@ -16,7 +18,7 @@ cli = CommandGroup("sectors", help="Manage the sectors that the app downloads.")
 @dry_run_option
 def import_sector_file(path: Path, dry_run: bool) -> None:
     """Add or replace one sector per named polygon of a GeoJSON, KML or KMZ file."""
-    sectors = parse_sectors(path.read_bytes(), path.name)
+    sectors = parse_sectors(read_input_file(path, MAX_FILE_SIZE_MB), path.name)
     if dry_run:
         print_json([{"id": item.id, "name": item.name, "bbox": item.bbox} for item in sectors])
         return

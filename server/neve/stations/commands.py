@@ -3,6 +3,7 @@ from pathlib import Path
 import click
 
 from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
+from neve.inputs.files import read_input_file
 from neve.stations.measurements import MEASUREMENTS
 from neve.stations.parser import ParserOptions, parse_station_file
 from neve.stations.readings import Reading
@@ -13,7 +14,7 @@ from neve.stations.service import (
     save_readings,
     select_recent_readings,
 )
-from neve.stations.table import MAX_FILE_BYTES
+from neve.stations.table import MAX_FILE_SIZE_MB
 from neve.stations.timestamps import DATE_ORDERS, MAX_UTC_OFFSET_HOURS, MIN_UTC_OFFSET_HOURS
 
 cli = CommandGroup("stations", help="Manage weather stations.")
@@ -100,8 +101,7 @@ def import_readings(
 
 
 def _read_file(path: Path, options: ParserOptions) -> list[Reading]:
-    with path.open("rb") as file:
-        parsed_file = parse_station_file(file.read(MAX_FILE_BYTES + 1), options)
+    parsed_file = parse_station_file(read_input_file(path, MAX_FILE_SIZE_MB), options)
     if parsed_file.skipped_row_count:
         click.echo(f"Unreadable rows skipped: {parsed_file.skipped_row_count}.", err=True)
     return parsed_file.readings

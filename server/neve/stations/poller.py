@@ -7,12 +7,14 @@ from neve.feeds.http import Fetch
 from neve.stations.models import Station
 from neve.stations.parser import ParsedFile, parse_station_file
 from neve.stations.service import get_parser_options, save_readings, select_recent_readings
-from neve.stations.table import MAX_FILE_BYTES
+from neve.stations.table import MAX_FILE_SIZE_MB
 
 
 def fetch_readings(station: Station, fetch: Fetch) -> ParsedFile:
     """Return the station's file, reduced to the readings that a poll stores."""
-    response = fetch(station.url, params=_build_params(station.url), max_bytes=MAX_FILE_BYTES)
+    response = fetch(
+        station.url, params=_build_params(station.url), max_bytes=MAX_FILE_SIZE_MB * 1_000_000
+    )
     parsed_file = parse_station_file(response.content, get_parser_options(station))
     return replace(parsed_file, readings=select_recent_readings(parsed_file.readings))
 

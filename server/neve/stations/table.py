@@ -8,10 +8,11 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 from neve.errors import InputError
-from neve.feeds.documents import parse_json
+from neve.inputs.files import validate_file_size
+from neve.inputs.json_content import parse_json
 from neve.stations.timestamps import split_timestamp
 
-MAX_FILE_BYTES = 20_000_000
+MAX_FILE_SIZE_MB = 20
 MAX_HEADER_LINE_COUNT = 50
 MAX_CELL_COUNT = 5_000_000
 DELIMITERS = ",;\t|"
@@ -39,8 +40,7 @@ class Table:
 
 def read_table(content: bytes, time_name: str | None) -> Table:
     """Read `content`. `time_name` names the time column if it has no customary name."""
-    if len(content) > MAX_FILE_BYTES:
-        raise InputError("The file is larger than %(limit)s MB.", limit=MAX_FILE_BYTES // 1_000_000)
+    validate_file_size(len(content), MAX_FILE_SIZE_MB)
     # Only names and units can hold non-ASCII characters, and their comparison ignores those.
     text = unicodedata.normalize("NFKC", content.decode("utf-8-sig", errors="replace"))
     if not text.strip():

@@ -33,9 +33,7 @@ def read_osm_features(path: Path, bounds: Bounds) -> FeatureIndex:
     try:
         features = list(_read_features(path, shapely.box(*bounds)))
     except RuntimeError as error:
-        raise InputError(
-            "The OpenStreetMap extract is damaged or incomplete: %(cause)s", cause=error
-        ) from error
+        raise InputError("The OpenStreetMap extract is damaged or incomplete.") from error
     if not features:
         raise InputError(
             "The OpenStreetMap extract has no map feature inside %(bounds)s.",

@@ -12,8 +12,8 @@ from neve.feeds.documents import (
     get_number,
     get_text,
     get_web_url,
-    parse_json,
 )
+from neve.inputs.json_content import parse_json
 
 # The licence prescribes this wording.
 ATTRIBUTION_FR = "Source des données : Environnement et Changement climatique Canada"

@@ -115,7 +115,7 @@ def test_repeated_row_is_read_once():
         (TOA5_LINES[:2], "The file has no data row"),
         (["time,temp" + "," * 2500, *["1"] * 2500], "more than 5 million cells"),
         (["[]"], "The JSON content holds no array of dated measurements."),
-        (['[{"a": 1},]'], "The content is not valid JSON."),
+        (['[{"a": 1},]'], "The content is not valid JSON at line 1"),
         (["time,T1", "2027-01-12 12:00,1"], "Choose among: time, T1."),
         (["time,temp", "2027-01-12 12:00,1", "time,hs"], "The columns change at line 3."),
         (["time,temp", "2027-01-12 12:00,1", "2027-01-12 12:00,2"], "one station per file"),

@@ -173,8 +173,8 @@ def test_malformed_period_does_not_discard_the_others(poll_forecast, malformed_p
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
-        (b"", "The content is not valid JSON."),
-        (b"<html>Maintenance</html>", "The content is not valid JSON."),
+        (b"", "The content is not valid JSON at line 1, column 1."),
+        (b"<html>Maintenance</html>", "The content is not valid JSON at line 1, column 1."),
         (b"{}", "The response is not a GeoMet city forecast: it has no issue time."),
         (encode_forecast(periods=[]), "The forecast has no readable period."),
         (

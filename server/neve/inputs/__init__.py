@@ -1,0 +1,1 @@
+"""What the importers and pollers share: size limits, JSON and error context."""
