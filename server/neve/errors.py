@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 
+from neve.inputs.text import sanitize_text
+
 
 class InputError(ValueError):
     """A file or value cannot be used. The message names the cause.
@@ -23,4 +25,5 @@ class InputError(ValueError):
             name: value.format_message(translate) if isinstance(value, InputError) else value
             for name, value in self.values.items()
         }
-        return translate(self.template) % values
+        # A value that quotes the input can hold characters that no page can encode.
+        return sanitize_text(translate(self.template) % values)

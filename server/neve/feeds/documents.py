@@ -1,12 +1,11 @@
 """Reads third-party JSON. A value that is missing or has another type reads as empty."""
 
-import re
 from datetime import UTC, datetime
 from typing import Any
 
+from neve.inputs.text import sanitize_text
+
 MAX_NUMBER = 1e9
-# PostgreSQL stores neither NUL nor unpaired surrogates.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 
 
 def get_value(document: Any, path: str) -> Any:
@@ -45,7 +44,3 @@ def get_instant(document: Any, path: str) -> datetime | None:
 def get_web_url(document: Any, path: str) -> str:
     url = get_text(document, path)
     return url if url.startswith(("https://", "http://")) else ""
-
-
-def sanitize_text(text: str) -> str:
-    return UNSTORABLE_CHARACTERS.sub("", text).strip()

@@ -5,8 +5,8 @@ from sqlalchemy import select
 from neve.clock import get_current_time
 from neve.errors import InputError
 from neve.extensions import db
-from neve.feeds.documents import sanitize_text
 from neve.feeds.models import Source
+from neve.inputs.text import sanitize_text
 
 
 def list_sources() -> list[Source]:

@@ -1,1 +1,1 @@
-"""What the importers and pollers share: size limits, JSON and error context."""
+"""What the importers and pollers share: size limits, JSON, text and error context."""

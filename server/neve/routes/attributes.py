@@ -1,63 +1,82 @@
-"""The feature properties that an import reads, as people type them in an attribute table."""
+"""The feature properties that an import reads, as people type them in an attribute table.
+
+The fields raise InputError, because the console cannot translate a ValidationError.
+"""
 
 import re
 from collections.abc import Mapping
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, ValidationError, fields, pre_load, validate
+from marshmallow import EXCLUDE, Schema, fields, pre_load
 from slugify import slugify
 
+from neve.ates.importer import RATINGS_BY_VALUE
 from neve.cells import CELLS
 from neve.database import JsonObject
+from neve.errors import InputError
+from neve.inputs.text import UNSTORABLE_CHARACTERS
 from neve.routes.models import DIFFICULTIES, MAX_CHARACTERISTICS_LENGTH, MAX_NAME_LENGTH
 
-KIND_SPELLINGS = {"ascent": ["ascent", "montee"], "descent": ["descent", "descente"]}
-ATES_SPELLINGS = {
-    "simple": ["simple", "1"],
-    "challenging": ["challenging", "exigeant", "2"],
-    "complex": ["complex", "complexe", "3"],
+# The keys of these tables are slugs.
+KINDS_BY_SPELLING = {
+    "ascent": "ascent",
+    "montee": "ascent",
+    "descent": "descent",
+    "descente": "descent",
 }
-DIFFICULTY_SPELLINGS = {difficulty: [str(difficulty)] for difficulty in DIFFICULTIES}
-BOOLEAN_SPELLINGS = {
-    True: ["true", "vrai", "yes", "oui", "1"],
-    False: ["false", "faux", "no", "non", "0"],
+DIFFICULTIES_BY_SPELLING = {str(difficulty): difficulty for difficulty in DIFFICULTIES}
+BOOLEANS_BY_SPELLING = {
+    **dict.fromkeys(["true", "vrai", "yes", "oui", "1"], True),
+    **dict.fromkeys(["false", "faux", "no", "non", "0"], False),
 }
+CELLS_BY_SPELLING = {slugify(cell): cell for cell in CELLS}
 
 
 class Choice(fields.Field):
     """One of a few values, in any of its spellings and regardless of case and accents."""
 
-    def __init__(self, spellings: Mapping[Any, list[str]]) -> None:
+    def __init__(self, values_by_spelling: Mapping[str, Any]) -> None:
         super().__init__()
-        self.spellings = spellings
+        self.values_by_spelling = values_by_spelling
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
         text = re.sub(r"[.,]0+$", "", str(value))
         spelling = slugify(text) if text[:1].isalpha() else text
-        for choice, spellings in self.spellings.items():
-            if spelling in spellings:
-                return choice
-        choices = ", ".join(str(choice).lower() for choice in self.spellings)
-        raise ValidationError(f"Expected one of {choices}, got {value!r}.")
+        if spelling not in self.values_by_spelling:
+            raise InputError(
+                "%(name)s: Expected one of %(choices)s, got %(value)s.",
+                name=attr,
+                choices=", ".join(map(str, dict.fromkeys(self.values_by_spelling.values()))),
+                value=repr(value),
+            )
+        return self.values_by_spelling[spelling]
 
 
 class DelimitedList(fields.List):
     """A JSON array, or text separated by commas or semicolons, since KML has no arrays."""
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
-        if isinstance(value, str):
-            value = [item.strip() for item in re.split("[,;]", value) if item.strip()]
-        return super()._deserialize(value, attr, data, **kwargs)
+        items = value if isinstance(value, list) else map(str.strip, re.split("[,;]", str(value)))
+        return [self.inner.deserialize(item, attr) for item in items if item not in (None, "")]
 
 
-class Text(fields.String):
+class Text(fields.Field):
     """Text that PostgreSQL can store."""
 
     def __init__(self, max_length: int) -> None:
-        is_storable = validate.Regexp(
-            r"[^\0\ud800-\udfff]*\Z", error="Must not contain NUL or an unpaired surrogate."
-        )
-        super().__init__(validate=[validate.Length(max=max_length), is_storable])
+        super().__init__()
+        self.max_length = max_length
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        if not isinstance(value, str) or len(value) > self.max_length:
+            raise InputError(
+                "%(name)s: Expected text of at most %(limit)s characters.",
+                name=attr,
+                limit=self.max_length,
+            )
+        if UNSTORABLE_CHARACTERS.search(value):
+            raise InputError("%(name)s: Must not contain NUL or an unpaired surrogate.", name=attr)
+        return value
 
 
 class SingleLineText(Text):
@@ -77,11 +96,11 @@ class RouteAttributesSchema(Schema):
     characteristics_fr = Text(MAX_CHARACTERISTICS_LENGTH)
     characteristics_en = Text(MAX_CHARACTERISTICS_LENGTH)
     sector_id = fields.Function(deserialize=lambda value: str(value))
-    kind = Choice(KIND_SPELLINGS)
-    ates = Choice(ATES_SPELLINGS)
-    difficulty = Choice(DIFFICULTY_SPELLINGS)
-    premium = Choice(BOOLEAN_SPELLINGS)
-    overhead_cells = DelimitedList(fields.String(validate=validate.OneOf(CELLS)))
+    kind = Choice(KINDS_BY_SPELLING)
+    ates = Choice(RATINGS_BY_VALUE)
+    difficulty = Choice(DIFFICULTIES_BY_SPELLING)
+    premium = Choice(BOOLEANS_BY_SPELLING)
+    overhead_cells = DelimitedList(Choice(CELLS_BY_SPELLING))
     photos = DelimitedList(Text(MAX_NAME_LENGTH))
 
     @pre_load

@@ -135,3 +135,19 @@ def test_line_in_other_terrain_withdraws_the_route(console_client):
     replace_line(console_client, DISTANT_DESCENT)
 
     assert not route.is_published
+
+
+def test_invalid_attribute_is_explained_in_french(french_console_client):
+    response = upload_features(french_console_client, build_route_feature(difficulty=7))
+
+    assert list_errors(response) == [
+        "Itinéraire « North Bowl » : la propriété difficulty vaut 7. Valeurs admises : 1, 2, 3, 4."
+    ]
+
+
+def test_name_with_a_truncated_emoji_is_refused(console_client):
+    response = upload_features(console_client, build_route_feature(name="Bowl\ud83d"))
+
+    assert list_errors(response) == [
+        "Route “Bowl”: name: Must not contain NUL or an unpaired surrogate."
+    ]

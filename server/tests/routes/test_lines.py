@@ -50,6 +50,7 @@ def test_rejects_a_rated_route_in_separate_parts():
         ({"premium": "NON"}, {"premium": False}),
         ({"premium": False}, {"premium": False}),
         ({"overhead_cells": "N_alpine; E_alpine"}, {"overhead_cells": ["N_alpine", "E_alpine"]}),
+        ({"overhead_cells": ["nw alpine"]}, {"overhead_cells": ["NW_alpine"]}),
         ({"ates": None, "difficulty": "", "colour": "red"}, {}),
     ],
 )
