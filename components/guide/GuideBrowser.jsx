@@ -1,14 +1,14 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { SPACING } from '../../assets/styles/tokens';
 import { buildSearchIndex, searchPages } from '../../domain/guide';
 import { parseQuery } from '../../domain/textSearch';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
 import { selectLanguage } from '../../store/settings';
+import SearchResultList from '../resources/SearchResultList';
 import MessageState from '../ui/MessageState';
 import SearchField from '../ui/SearchField';
 import SectionTitle from '../ui/SectionTitle';
@@ -19,7 +19,6 @@ import SearchResultCard from './SearchResultCard';
 export default function GuideBrowser({ guide }) {
   const { t } = useTranslation();
   const language = useSelector(selectLanguage);
-  const refreshControlProps = usePullToRefresh(['guide']);
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
   const searchIndex = useMemo(() => buildSearchIndex(guide.pages, language), [guide, language]);
@@ -28,7 +27,8 @@ export default function GuideBrowser({ guide }) {
   const pages = isSearching ? searchPages(searchIndex, patterns) : [];
 
   return (
-    <FlatList
+    <SearchResultList
+      resourceNames={['guide']}
       data={pages}
       renderItem={({ item }) => <SearchResultCard guide={guide} page={item} query={query} />}
       ListHeaderComponent={
@@ -45,29 +45,20 @@ export default function GuideBrowser({ guide }) {
       }
       ListEmptyComponent={
         isSearching ? (
-          // At the top of the list, where the keyboard does not cover it.
-          <View>
-            <MessageState
-              icon={faMagnifyingGlass}
-              title={t('guide.noResults.title')}
-              message={t('guide.noResults.message')}
-            />
-          </View>
+          <MessageState
+            icon={faMagnifyingGlass}
+            title={t('guide.noResults.title')}
+            message={t('guide.noResults.message')}
+          />
         ) : (
           <GuideContents guide={guide} />
         )
       }
-      refreshControl={<RefreshControl {...refreshControlProps} />}
       windowSize={5}
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.page, gap: SPACING.gap },
   header: { gap: SPACING.gap },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findChapter } from '../../domain/guide';
 import { extractPlainText } from '../../domain/markdown';
@@ -16,10 +16,7 @@ function SearchResultCard({ guide, page, query }) {
   const patterns = parseQuery(query);
   const excerpt = buildExcerpt(extractPlainText(localizeField(page, 'body')), patterns);
 
-  function openPage() {
-    Keyboard.dismiss();
-    navigation.navigate('GuidePage', { pageId: page.id, query });
-  }
+  const openPage = () => navigation.navigate('GuidePage', { pageId: page.id, query });
 
   return (
     <Card onPress={openPage} style={styles.card}>

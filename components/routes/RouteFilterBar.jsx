@@ -4,7 +4,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { SPACING } from '../../assets/styles/tokens';
@@ -42,6 +42,11 @@ export default function RouteFilterBar({ sectors, criteria, resultCount, onChang
   const [openFieldName, setOpenFieldName] = useState(null);
   const { filters, isSavedOnly } = criteria;
 
+  function openFilter(fieldName) {
+    Keyboard.dismiss();
+    setOpenFieldName(fieldName);
+  }
+
   function renderChip([fieldName, options]) {
     const title = t(`routes.filters.${fieldName}`);
     if (isFilterLocked(fieldName, hasAccess)) {
@@ -55,7 +60,7 @@ export default function RouteFilterBar({ sectors, criteria, resultCount, onChang
         label={selectedOptions.map(({ label }) => label).join(', ') || title}
         icon={faChevronDown}
         isActive={selectedOptions.length > 0}
-        onPress={() => setOpenFieldName(fieldName)}
+        onPress={() => openFilter(fieldName)}
       />
     );
   }

@@ -1,17 +1,15 @@
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SPACING } from '../../assets/styles/tokens';
 import { buildRouteIndex, EMPTY_FILTERS, filterRoutes } from '../../domain/routeFilters';
 import useFormat from '../../hooks/useFormat';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
 import { selectHasPremiumAccess } from '../../store/entitlement';
 import { selectSavedRouteIds } from '../../store/savedRoutes';
+import SearchResultList from '../resources/SearchResultList';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import MessageState from '../ui/MessageState';
@@ -28,11 +26,8 @@ const renderRoute = ({ item }) => <RouteCard route={item} />;
 export default function RouteList({ routes, sectors, resourceNames }) {
   const { t } = useTranslation();
   const { localizeField } = useFormat();
-  const refreshControlProps = usePullToRefresh(resourceNames);
   const hasAccess = useSelector(selectHasPremiumAccess);
   const savedRouteIds = useSelector(selectSavedRouteIds);
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const updateCriteria = (changes) => setCriteria({ ...criteria, ...changes });
@@ -45,16 +40,12 @@ export default function RouteList({ routes, sectors, resourceNames }) {
   const emptyReason = requiredIds?.length === 0 ? 'noSaved' : 'noResults';
 
   return (
-    <FlatList
-      ref={listRef}
+    <SearchResultList
+      resourceNames={resourceNames}
       data={matchingRoutes}
       renderItem={renderRoute}
       initialNumToRender={6}
       windowSize={7}
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
           <SearchField
@@ -94,6 +85,5 @@ export default function RouteList({ routes, sectors, resourceNames }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.page, gap: SPACING.gap },
   header: { gap: 6 },
 });

@@ -1,7 +1,8 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { COLORS, FONTS, MIN_TOUCH_SIZE, RADII } from '../../assets/styles/tokens';
 import Icon from './Icon';
@@ -9,8 +10,11 @@ import IconButton from './IconButton';
 
 const MAX_QUERY_LENGTH = 100;
 
+const dismissKeyboardOnBlur = () => () => Keyboard.dismiss();
+
 export default function SearchField({ value, onChangeText, placeholder }) {
   const { t } = useTranslation();
+  useFocusEffect(dismissKeyboardOnBlur);
   return (
     <View style={styles.field}>
       <Icon icon={faMagnifyingGlass} size={14} color="textSecondary" />

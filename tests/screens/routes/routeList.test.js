@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildClosure } from '../../builders/closures';
 import { buildRoute } from '../../builders/routes';
@@ -20,6 +21,16 @@ it('filters by the typed name', async () => {
   await typeQuery('lake');
 
   expect(listRouteNames()).toEqual(['Lake Trail']);
+});
+
+it.each(['Lake Trail', 'Type'])('dismisses the keyboard when "%s" opens', async (name) => {
+  await renderList();
+  await typeQuery('lake');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressText(name);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('filters by type', async () => {
