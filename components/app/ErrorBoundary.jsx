@@ -1,4 +1,5 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +30,7 @@ function ErrorView({ onRetry, onBack }) {
   const { t } = useTranslation();
   return (
     <View style={styles.screen}>
+      <StatusBar style="light" />
       <Header title={t('common.appName')} onBack={onBack} />
       <ScrollPage>
         <MessageState

@@ -21,11 +21,9 @@ export default function Checkout() {
   return (
     <View style={styles.checkout}>
       {status === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={COLORS.accentOnDark}
-          style={styles.placeholder}
-        />
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <ActivityIndicator color={COLORS.accentOnDark} style={styles.placeholder} />
+        </View>
       )}
       {products.map((product, index) => (
         <PlanOption

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 
 import { createTestEnvironment } from '../support/createTestEnvironment';
 import { pressRole, pressText } from '../support/pressElement';
@@ -13,6 +14,10 @@ beforeEach(async () => {
 
 it('replaces a screen that throws with a message', () => {
   expect(screen.getByText('Something went wrong')).toBeVisible();
+});
+
+it('keeps the status bar legible on the dark header', () => {
+  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
 });
 
 it('leaves the other screens reachable', async () => {

@@ -17,6 +17,15 @@ it.each([
   for (const price of expectedPrices) expect(screen.getByText(price)).toBeVisible();
 });
 
+it('tells a screen reader that the products are loading', async () => {
+  const environment = createTestEnvironment();
+  environment.services.billing.getProducts = () => new Promise(() => {});
+
+  await launchApp(environment, 'subscription');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
 it('purchases the selected product', async () => {
   const { switches } = await renderPaywall();
 
