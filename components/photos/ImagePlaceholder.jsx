@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { COLORS, RADII } from '../../assets/styles/tokens';
+import useLayoutWidth from '../../hooks/useLayoutWidth';
 import AppText from '../ui/AppText';
 
 const MIN_LABELLED_WIDTH = 150;
@@ -11,13 +11,13 @@ const MIN_LABELLED_WIDTH = 150;
 /** Two ridges in the frame of an image that is neither on the phone nor reachable. */
 export default function ImagePlaceholder({ style }) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth();
   return (
     <View
       accessible
       role="img"
       aria-label={t('offline.imageUnavailable')}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
       style={[style, styles.frame]}
     >
       <View style={StyleSheet.absoluteFill}>

@@ -1,6 +1,5 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -8,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { COLORS, MAP_COLORS, SLOPE_CLASSES } from '../../assets/styles/tokens';
 import { splitProfileBySlope } from '../../domain/routeTerrain';
 import useFormat from '../../hooks/useFormat';
+import useLayoutWidth from '../../hooks/useLayoutWidth';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 
@@ -24,7 +24,7 @@ function getSlopeColor(slopeDegrees) {
 export default function ElevationProfile({ profile }) {
   const { t } = useTranslation();
   const { formatElevation, formatDistance } = useFormat();
-  const [chartWidth, setChartWidth] = useState(0);
+  const [chartWidth, handleLayout] = useLayoutWidth();
 
   const elevations = profile.map(([, elevation]) => elevation);
   const [minElevation, maxElevation] = [Math.min(...elevations), Math.max(...elevations)];
@@ -49,10 +49,7 @@ export default function ElevationProfile({ profile }) {
           <AxisLabel text={formatElevation(maxElevation)} />
           <AxisLabel text={formatElevation(minElevation)} />
         </View>
-        <View
-          style={styles.chart}
-          onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
-        >
+        <View style={styles.chart} onLayout={handleLayout}>
           <Svg width={chartWidth} height={CHART_HEIGHT}>
             {splitProfileBySlope(profile, getSlopeColor).map(({ slopeClass, samples }, index) => (
               <Path key={index} d={area(getX, CHART_HEIGHT, getY)(samples)} fill={slopeClass} />

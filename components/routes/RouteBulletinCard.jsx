@@ -1,5 +1,4 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import DangerStack from '../bulletin/DangerStack';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
-import Notice from '../ui/Notice';
+import BulletinStatusNotice from './BulletinStatusNotice';
 import { summarizeRouteBulletin } from './routeBulletinText';
 
 export default function RouteBulletinCard({ route }) {
@@ -23,17 +22,7 @@ export default function RouteBulletinCard({ route }) {
   const { status, day, isOutlook, problems } = routeBulletin;
   const openDetails = () => navigation.navigate('RouteBulletin', { routeId: route.id });
 
-  if (status !== 'current') {
-    return (
-      <Notice
-        variant="warning"
-        icon={faTriangleExclamation}
-        title={t(`routes.bulletin.${status}.title`)}
-        message={t(`routes.bulletin.${status}.message`)}
-        onPress={openDetails}
-      />
-    );
-  }
+  if (status !== 'current') return <BulletinStatusNotice status={status} onPress={openDetails} />;
   return (
     <Card variant="dark" onPress={openDetails}>
       <View style={styles.summary}>

@@ -1,4 +1,3 @@
-import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
@@ -8,21 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RADII, SPACING } from '../../assets/styles/tokens';
-import { isRouteClosed } from '../../domain/closures';
 import { getRouteBulletin } from '../../domain/routeBulletin';
 import { getVerticalMeters } from '../../domain/routeTerrain';
-import useClosures from '../../hooks/useClosures';
 import useDailyBulletin from '../../hooks/useDailyBulletin';
 import useFormat from '../../hooks/useFormat';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import useIsRouteUnlocked from '../../hooks/useIsRouteUnlocked';
 import useSectorById from '../../hooks/useSectorById';
-import { selectToday } from '../../store/calendar';
 import { selectSavedRouteIds } from '../../store/savedRoutes';
+import ClosedChip from '../closures/ClosedChip';
 import StoredImage from '../photos/StoredImage';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import Chip from '../ui/Chip';
 import Icon from '../ui/Icon';
 import RouteChips from './RouteChips';
 import { summarizeRouteBulletin } from './routeBulletinText';
@@ -36,7 +32,6 @@ export default memo(function RouteCard({ route }) {
   const isUnlocked = useIsRouteUnlocked(route);
   const sector = useSectorById(route.sector_id);
   const isSaved = useSelector((state) => selectSavedRouteIds(state).includes(route.id));
-  const isClosed = isRouteClosed(useClosures(), route, useSelector(selectToday));
 
   const thumbnail =
     isUnlocked && route.photos.length > 0 ? (
@@ -58,7 +53,7 @@ export default memo(function RouteCard({ route }) {
               {localizeField(route, 'name')}
             </AppText>
             {isSaved && <Icon icon={faBookmark} size={13} color="accent" />}
-            {isClosed && <Chip variant="dark" icon={faBan} label={t('closures.closed')} />}
+            <ClosedChip route={route} />
           </View>
           <AppText variant="caption" color="textSecondary">
             {isUnlocked ? <RouteFigures route={route} /> : sector?.name}

@@ -8,6 +8,7 @@ import { SPACING } from '../../assets/styles/tokens';
 import BulletinNotices from '../../components/bulletin/BulletinNotices';
 import DangerRatings from '../../components/bulletin/DangerRatings';
 import ResourceScreen from '../../components/resources/ResourceScreen';
+import BulletinStatusNotice from '../../components/routes/BulletinStatusNotice';
 import OutlookList from '../../components/routes/OutlookList';
 import RouteProblemCard from '../../components/routes/RouteProblemCard';
 import RouteRose from '../../components/routes/RouteRose';
@@ -61,16 +62,7 @@ function RouteBulletin({ route }) {
     const features = [{ icon: faTriangleExclamation, label: t('routes.bulletin.problems') }];
     return <LockedCard features={features} actionTitle={t('paywall.subscribe')} />;
   }
-  if (status !== 'current') {
-    return (
-      <Notice
-        variant="warning"
-        icon={faTriangleExclamation}
-        title={t(`routes.bulletin.${status}.title`)}
-        message={t(`routes.bulletin.${status}.message`)}
-      />
-    );
-  }
+  if (status !== 'current') return <BulletinStatusNotice status={status} />;
   return (
     <>
       <BulletinNotices bulletin={bulletin} />

@@ -1,9 +1,9 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
-import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
 import { useTranslation } from 'react-i18next';
 
+import AboutRow from '../../components/settings/AboutRow';
 import OfflineMapsRow from '../../components/settings/OfflineMapsRow';
 import SubscriptionBanner from '../../components/subscription/SubscriptionBanner';
 import ListCard from '../../components/ui/ListCard';
@@ -41,12 +41,7 @@ export default function MoreScreen({ navigation }) {
             subtitle={t('settings.more.settings')}
             onPress={() => navigation.navigate('Settings')}
           />
-          <ListRow
-            icon={faCircleInfo}
-            title={t('settings.about.title')}
-            subtitle={t('settings.more.about')}
-            onPress={() => navigation.navigate('About')}
-          />
+          <AboutRow />
         </ListCard>
       </ScrollPage>
     </Screen>

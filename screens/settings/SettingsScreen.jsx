@@ -1,8 +1,8 @@
-import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faMountainSun } from '@fortawesome/free-solid-svg-icons/faMountainSun';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import AboutRow from '../../components/settings/AboutRow';
 import OfflineMapsRow from '../../components/settings/OfflineMapsRow';
 import ListCard from '../../components/ui/ListCard';
 import ListRow from '../../components/ui/ListRow';
@@ -59,12 +59,7 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('Paywall')}
           />
           <OfflineMapsRow />
-          <ListRow
-            icon={faCircleInfo}
-            title={t('settings.about.title')}
-            subtitle={t('settings.more.about')}
-            onPress={() => navigation.navigate('About')}
-          />
+          <AboutRow />
         </ListCard>
       </ScrollPage>
     </Screen>
