@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../assets/styles/tokens';
+import BulletinNotices from '../../components/bulletin/BulletinNotices';
 import ClosureNotices from '../../components/closures/ClosureNotices';
 import SavedAtBanner from '../../components/resources/SavedAtBanner';
 import AtesCard from '../../components/routes/AtesCard';
@@ -21,11 +23,13 @@ import SectorMapImage from '../../components/routes/SectorMapImage';
 import UnavailableRoutePage from '../../components/routes/UnavailableRoutePage';
 import AppText from '../../components/ui/AppText';
 import Chip from '../../components/ui/Chip';
+import { getBulletinStatus } from '../../domain/bulletin';
 import useFormat from '../../hooks/useFormat';
 import useIsRouteUnlocked from '../../hooks/useIsRouteUnlocked';
 import useResourceData from '../../hooks/useResourceData';
 import useRouteById from '../../hooks/useRouteById';
 import useSectorById from '../../hooks/useSectorById';
+import { selectNowMs } from '../../store/device';
 
 const PICTURE_ASPECT_RATIO = 1.6;
 
@@ -82,6 +86,7 @@ function RouteDetail({ route }) {
               )}
             </RouteChips>
           </View>
+          {route.in_forecast_area && <CurrentBulletinNotices />}
           <ClosureNotices route={route} />
           {isUnlocked && <UnlockedDetails route={route} />}
           <AtesCard rating={route.ates} />
@@ -95,6 +100,14 @@ function RouteDetail({ route }) {
       <RouteActionBar route={route} isUnlocked={isUnlocked} />
     </View>
   );
+}
+
+// A special warning can concern a route that no listed problem overlaps.
+function CurrentBulletinNotices() {
+  const response = useResourceData('bulletin');
+  const nowMs = useSelector(selectNowMs);
+  if (!response || getBulletinStatus(response, nowMs) !== 'current') return null;
+  return <BulletinNotices bulletin={response.bulletin} />;
 }
 
 function UnlockedDetails({ route }) {

@@ -22,6 +22,17 @@ it('names the matching problem on Route Detail', async () => {
   );
 });
 
+it('shows the special warning on a route that no problem overlaps', async () => {
+  const bulletin = buildBulletin({ special_warning_en: 'Avalanches may reach valley trails.' });
+
+  await renderRoutes({
+    routes: [VALLEY_ROUTE],
+    bulletinResponse: buildBulletinResponse({ bulletin }),
+  });
+
+  expect(screen.getByText('Avalanches may reach valley trails.')).toBeVisible();
+});
+
 it('shows all three bands for a valley route', async () => {
   await renderRouteBulletin({ routes: [VALLEY_ROUTE] });
 
