@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, renderApp } from '../support/renderApp';
+import { pressRole } from '../support/pressElement';
+import { renderApp } from '../support/renderApp';
 
 it('opens on the Conditions tab', async () => {
   await renderApp();
@@ -11,7 +12,7 @@ it('opens on the Conditions tab', async () => {
 it('returns to the tabs from a deep link', async () => {
   await renderApp({ path: 'settings' });
 
-  await flushUpdates(() => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+  await pressRole('button', 'Back');
 
   expect(screen.getByRole('tab', { name: 'Conditions' })).toBeSelected();
 });

@@ -100,15 +100,22 @@ it.each([
   expect(screen.getByText(expectedUsage)).toBeVisible();
 });
 
-it('offers an update with the size of the difference', async () => {
-  const environment = await renderSavedSector();
-  publishSectors(environment, [buildSectorFixture({ fileSizes: { 'new.webp': 2000 } })]);
+describe('an update', () => {
+  beforeEach(async () => {
+    const environment = await renderSavedSector();
+    publishSectors(environment, [buildSectorFixture({ fileSizes: { 'new.webp': 2000 } })]);
+    await flushUpdates(() => environment.setTime('2027-01-13T15:00:00Z'));
+  });
 
-  await flushUpdates(() => environment.setTime('2027-01-13T15:00:00Z'));
-  expect(screen.getByText('Update available · 2 kB')).toBeVisible();
+  it('is offered with the size of the difference', () => {
+    expect(screen.getByText('Update available · 2 kB')).toBeVisible();
+  });
 
-  await pressRole('button', 'Update Grands Cirques');
-  expect(screen.getByText('Ready')).toBeVisible();
+  it('leaves the sector ready', async () => {
+    await pressRole('button', 'Update Grands Cirques');
+
+    expect(screen.getByText('Ready')).toBeVisible();
+  });
 });
 
 it('finds a corrupt file without a connection', async () => {
