@@ -35,7 +35,7 @@ export default function RouteRose({ route, problem }) {
           </View>
         ))}
         <AppText variant="caption" color="textSecondary">
-          {t('routes.rose.center')}
+          {t('bulletin.roseLegend')}
         </AppText>
       </View>
     </View>
