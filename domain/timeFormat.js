@@ -45,21 +45,25 @@ function formatDuration(durationMs, dayUnit) {
   return `${Math.floor(durationMs / DAY_MS)}\u00A0${dayUnit}`;
 }
 
+// The pattern 'zzz' uses formatToParts, which in Hermes on iOS shortens "GMT-7" to "GMT".
+function getTimeZoneName(instant, timeZone, locale) {
+  const dateFormat = new Intl.DateTimeFormat(locale.code, { timeZone, timeZoneName: 'short' });
+  return dateFormat.format(getEpochMs(instant)).split(/\s/).at(-1);
+}
+
 /** `dateStyle` is a key of `datePatterns`. */
 export function createTimeFormatters(language, timeZone) {
   const { locale, timePattern, datePatterns, dayUnit, addOrdinalSuffix, formatElapsed } =
     CONVENTIONS[language];
   const formatInstant = (instant, pattern) =>
     formatInTimeZone(instant, timeZone, pattern, { locale });
-  const zoneFormat = new Intl.DateTimeFormat(locale.code, { timeZone, timeZoneName: 'short' });
   const formatCalendarDate = (calendarDate, dateStyle = 'short') =>
     addOrdinalSuffix(format(parseISO(calendarDate), datePatterns[dateStyle], { locale }));
 
   return {
     formatTime: (instant) => formatInstant(instant, timePattern),
     formatWeekdayTime: (instant) => formatInstant(instant, `EEE ${timePattern}`),
-    // The pattern 'zzz' uses formatToParts, which in Hermes on iOS shortens "GMT-7" to "GMT".
-    formatTimeZone: (instant) => zoneFormat.format(getEpochMs(instant)).split(/\s/).at(-1),
+    formatTimeZone: (instant) => getTimeZoneName(instant, timeZone, locale),
     formatDate: (instant, dateStyle) =>
       formatCalendarDate(getCalendarDate(instant, timeZone), dateStyle),
     formatCalendarDate,

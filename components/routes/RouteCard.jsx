@@ -25,7 +25,6 @@ import { summarizeRouteBulletin } from './routeBulletinText';
 import SectorMapImage from './SectorMapImage';
 
 export default memo(function RouteCard({ route }) {
-  const { t } = useTranslation();
   const { localizeField } = useFormat();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();

@@ -4,14 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../assets/styles/tokens';
 import useIsTabScreen from '../../hooks/useIsTabScreen';
 
-/** The scrolling body of a screen, clear of the home indicator and the keyboard. */
+/** The scrolling body of a screen, clear of the home indicator. */
 export default function ScrollPage({ contentContainerStyle, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.page + (useIsTabScreen() ? 0 : insets.bottom);
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...scrollViewProps}
     />
