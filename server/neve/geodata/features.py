@@ -18,6 +18,13 @@ class Feature:
     style: str = ""
 
     @property
+    def id(self) -> str:
+        """The `id` property, unless it is a number: QGIS numbers the rows of every file from 1."""
+        values = (value for key, value in self.properties.items() if key.strip().lower() == "id")
+        text = str(next(values, None) or "")
+        return text if any(character.isalpha() for character in text) else ""
+
+    @property
     def lines(self) -> list[LineString]:
         return [part for part in _list_parts(self.geometry) if isinstance(part, LineString)]
 

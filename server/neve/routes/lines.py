@@ -84,7 +84,7 @@ def _convert_feature(feature: Feature, default_name: str) -> list[RouteLine]:
         attributes = load_input(ATTRIBUTES_SCHEMA, properties | {"name": name})
     name = attributes.pop("name", default_name)
     photo_names = attributes.pop("photos", [])
-    route_id = _parse_route_id(properties.get("id"))
+    route_id = slugify(feature.id, max_length=MAX_ID_LENGTH)
 
     if len(geometries) == 1:
         return [RouteLine(route_id, name, geometries[0], attributes, photo_names)]
@@ -98,12 +98,6 @@ def _convert_feature(feature: Feature, default_name: str) -> list[RouteLine]:
         RouteLine("", f"{name} ({part_number})", geometry, {}, photo_names)
         for part_number, geometry in enumerate(geometries, start=1)
     ]
-
-
-def _parse_route_id(value: object) -> str:
-    # QGIS numbers the rows of every layer from 1, so a number does not identify a route.
-    route_id = slugify(str(value or ""), max_length=MAX_ID_LENGTH)
-    return route_id if any(character.isalpha() for character in route_id) else ""
 
 
 def _join_segments(segments: list[LineString]) -> list[LineString]:

@@ -47,7 +47,7 @@ def validate_uniqueness(sectors: Iterable[Sector]) -> None:
 
 def _parse_sector(feature: Feature, number: int, default_name: str) -> Sector:
     name = " ".join((feature.name or default_name).split())
-    sector_id = slugify(_find_id(feature) or name, max_length=MAX_NAME_LENGTH)
+    sector_id = slugify(feature.id or name, max_length=MAX_NAME_LENGTH)
     if not sector_id or not 0 < len(name) <= MAX_NAME_LENGTH:
         raise InputError(
             "Polygon %(number)s needs a name of 1 to %(limit)s characters.",
@@ -60,9 +60,3 @@ def _parse_sector(feature: Feature, number: int, default_name: str) -> Sector:
     if west == east or south == north:
         raise InputError("The sector “%(name)s” has no area.", name=name)
     return Sector(id=sector_id, name=name, bbox=[west, south, east, north])
-
-
-def _find_id(feature: Feature) -> str | None:
-    """Ignore a numeric `id`: QGIS numbers the rows of every file from 1."""
-    value = feature.properties.get("id")
-    return value if isinstance(value, str) and not value.strip().isdecimal() else None

@@ -63,7 +63,7 @@ def test_same_id_or_name_replaces_the_sector(import_features, client, properties
     assert list_sector_values(client, "id", "bbox") == [("north", SOUTH_BBOX)]
 
 
-@pytest.mark.parametrize("row_number", [1, "1"])
+@pytest.mark.parametrize("row_number", [1, "1", "1.0"])
 def test_same_row_number_in_two_files_replaces_nothing(import_features, client, row_number):
     import_features(build_rectangle_feature(id=row_number, name="East"))
     import_features(build_rectangle_feature(id=row_number, name="West"))
