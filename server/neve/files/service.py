@@ -42,6 +42,10 @@ def store_file(source: Any, extension: str) -> StoredFile:
     return stored_file
 
 
+def read_stored_file(stored_file: StoredFile) -> bytes:
+    return b"".join(get_storage().read_range(stored_file.key, 0, stored_file.size_bytes))
+
+
 def copy_stored_file(key: str, destination_path: Path) -> None:
     size_bytes = db.session.get_one(StoredFile, key).size_bytes
     with destination_path.open("wb") as destination:

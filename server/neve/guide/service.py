@@ -1,7 +1,6 @@
 """Reads and edits the guidebook. Chapter numbers and page orders count from 1 without gaps."""
 
 from collections.abc import Sequence
-from itertools import count
 
 from slugify import slugify
 from sqlalchemy import select
@@ -12,6 +11,7 @@ from neve.files.service import get_file_url
 from neve.guide.content import PageContent, validate_page_content, validate_titles
 from neve.guide.markdown import list_image_targets
 from neve.guide.models import GuideChapter, GuidePage, guide_page_photos
+from neve.ids import generate_unique_id
 from neve.photos.models import Photo
 
 
@@ -112,10 +112,7 @@ def require_photos(urls: list[str]) -> list[Photo]:
 
 def _generate_id(model: type[GuideChapter] | type[GuidePage], title: str) -> str:
     slug = slugify(title, max_length=60) or "untitled"
-    candidate_ids = (slug if index == 1 else f"{slug}-{index}" for index in count(1))
-    return next(
-        candidate_id for candidate_id in candidate_ids if not db.session.get(model, candidate_id)
-    )
+    return generate_unique_id(slug, set(db.session.scalars(select(model.id))))
 
 
 def _renumber_chapters(chapters: Sequence[GuideChapter]) -> None:

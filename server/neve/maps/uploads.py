@@ -12,9 +12,8 @@ from neve.console.formatting import format_number, format_size
 from neve.errors import InputError
 from neve.extensions import db
 from neve.files.models import StoredFile
-from neve.files.service import store_file
+from neve.files.service import read_stored_file, store_file
 from neve.geodata.limits import MAX_FILE_SIZE_MB, MAX_POINT_COUNT, MAX_UNPACKED_SIZE_MB
-from neve.storage import get_storage
 
 POLYGON_EXTENSIONS = ("geojson", "json", "kml", "kmz")
 
@@ -47,4 +46,4 @@ def store_upload(upload: FileStorage) -> str:
 def read_polygon_upload(key: str) -> bytes:
     if not key.endswith(POLYGON_EXTENSIONS):
         raise NotFound
-    return b"".join(get_storage().read_range(key, 0, db.get_or_404(StoredFile, key).size_bytes))
+    return read_stored_file(db.get_or_404(StoredFile, key))

@@ -1,7 +1,6 @@
 """Decides which route each imported line creates or updates."""
 
-from itertools import chain, count
-
+from neve.ids import generate_unique_id
 from neve.routes.geometry import is_nearby
 from neve.routes.lines import RouteLine
 from neve.routes.models import Route
@@ -53,9 +52,7 @@ def _has_other_kind(route: Route, line: RouteLine) -> bool:
 
 
 def generate_route_id(line: RouteLine, used_ids: set[str]) -> str:
-    prefix = line.route_id or line.name_slug
-    route_ids = chain([prefix], (f"{prefix}-{number}" for number in count(2)))
-    return next(route_id for route_id in route_ids if route_id not in used_ids)
+    return generate_unique_id(line.route_id or line.name_slug, used_ids)
 
 
 def build_draft(route_id: str, line: RouteLine) -> Route:

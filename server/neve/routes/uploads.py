@@ -9,11 +9,10 @@ from io import BytesIO
 from neve.errors import InputError
 from neve.extensions import db
 from neve.files.models import StoredFile
-from neve.files.service import store_file
+from neve.files.service import read_stored_file, store_file
 from neve.mountain_range.service import require_range
 from neve.routes.geometry import validate_line
 from neve.routes.lines import RouteLine, read_route_lines
-from neve.storage import get_storage
 
 UPLOAD_EXTENSION = "route-upload"
 
@@ -32,7 +31,7 @@ def read_upload(key: str) -> bytes:
     stored_file = db.session.get(StoredFile, key) if key.endswith(UPLOAD_EXTENSION) else None
     if stored_file is None:
         raise InputError("This upload has expired. Upload the file again.")
-    return b"".join(get_storage().read_range(key, 0, stored_file.size_bytes))
+    return read_stored_file(stored_file)
 
 
 def read_line_candidates(content: bytes, file_name: str) -> LineCandidates:
