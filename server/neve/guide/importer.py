@@ -20,6 +20,7 @@ def import_guide(source_chapters: list[SourceChapter]) -> None:
     source_pages = [page for chapter in source_chapters for page in chapter.pages]
     image_paths = {path for page in source_pages for path in page.image_paths}
     image_urls = {path: _store_image(path) for path in sorted(image_paths)}
+    service.lock_guide()
     for number, source_chapter in enumerate(source_chapters, start=1):
         chapter = _save_chapter(source_chapter)
         service.move_chapter(chapter, number)

@@ -12,7 +12,13 @@ from neve.guide.content import PageContent, validate_page_content, validate_titl
 from neve.guide.markdown import list_image_targets
 from neve.guide.models import GuideChapter, GuidePage, guide_page_photos
 from neve.ids import generate_unique_id
+from neve.locks import acquire_lock
 from neve.photos.models import Photo
+
+
+def lock_guide() -> None:
+    """Serialize changes, so that two transactions cannot assign one number twice."""
+    acquire_lock("guide")
 
 
 def list_chapters() -> list[GuideChapter]:

@@ -3,7 +3,6 @@
 from flask import Blueprint, flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
-from sqlalchemy import func, select
 
 from neve.console.formatting import localize_field
 from neve.console.forms import render_form
@@ -18,10 +17,9 @@ blueprint.register_blueprint(page_views.blueprint)
 
 
 @blueprint.before_request
-def lock_guide() -> None:
-    """Serialize changes, so that two editors cannot assign one number twice."""
+def lock_guide_for_change() -> None:
     if request.method == "POST":
-        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("guide"))))
+        service.lock_guide()
 
 
 @blueprint.get("/")

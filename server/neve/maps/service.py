@@ -5,13 +5,13 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
-from sqlalchemy import func, select
 from werkzeug.utils import secure_filename
 
 from neve.database import JsonObject
 from neve.errors import InputError
 from neve.extensions import db
 from neve.files.service import copy_stored_file, store_file
+from neve.locks import acquire_lock, try_acquire_lock
 from neve.maps.models import RANGE_MAP_ID, RangeMap
 from neve.terrain.archives import read_tileset
 from neve.terrain.elevation_model import ElevationModel, open_model
@@ -19,7 +19,7 @@ from neve.terrain.features import FeatureIndex
 from neve.terrain.geodesy import Bounds
 from neve.terrain.osm import read_osm_features
 
-LOCK_KEY = func.hashtext("maps")
+LOCK_NAME = "maps"
 
 
 def find_range_map() -> RangeMap | None:
@@ -53,7 +53,7 @@ def create_local_copy(key: str, name_prefix: str = "") -> Iterator[Path]:
 
 def try_lock_maps() -> bool:
     """Take the lock of `lock_maps` if it is free."""
-    return db.session.execute(select(func.pg_try_advisory_xact_lock(LOCK_KEY))).scalar_one()
+    return try_acquire_lock(LOCK_NAME)
 
 
 def lock_maps() -> None:
@@ -61,7 +61,7 @@ def lock_maps() -> None:
 
     Without it, a sector could be extracted from archives that are being replaced.
     """
-    db.session.execute(select(func.pg_advisory_xact_lock(LOCK_KEY)))
+    acquire_lock(LOCK_NAME)
 
 
 def store_path(path: Path) -> str:

@@ -2,11 +2,16 @@ import json
 
 import pytest
 from click.testing import CliRunner
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from neve.extensions import db
 from neve.guide.commands import cli
+from neve.guide.importer import import_guide
+from neve.guide.service import lock_guide
 from tests.guide.builders import create_guide_page
 from tests.photos.builders import build_image
+from tests.support.sessions import run_in_other_session
 
 PAGE_PATH = "1-welcome/1-access.en.md"
 
@@ -110,3 +115,14 @@ def test_dry_run_prints_the_pages_without_an_application(tmp_path, write_file):
 
     (page,) = json.loads(result.stdout)[0]["pages"]
     assert (page["title_en"], page["images"]) == ("Access", ["hut.jpg"])
+
+
+def test_import_waits_for_a_change_in_the_console(app):
+    def import_without_waiting():
+        db.session.execute(text("SET LOCAL lock_timeout = 1"))
+        import_guide([])
+
+    lock_guide()
+
+    with pytest.raises(OperationalError, match="LockNotAvailable"):
+        run_in_other_session(app, import_without_waiting)

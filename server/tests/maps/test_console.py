@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from neve.extensions import db
 from neve.maps import builds, importer
-from neve.maps.service import LOCK_KEY
+from neve.maps.service import LOCK_NAME
 from neve.maps.tasks import run_builds
 from tests.console.pages import list_audit_messages, list_errors, list_texts, parse_page
 from tests.maps.builders import create_range_map
@@ -167,7 +167,7 @@ def test_build_waits_for_another_import(console_client, model_content, run_worke
     response = upload_model(console_client, model_content)
 
     with db.engine.begin() as other_connection:
-        other_connection.execute(select(func.pg_advisory_xact_lock(LOCK_KEY)))
+        other_connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(LOCK_NAME))))
         run_worker()
 
     assert get_build_texts(console_client, response)[0] == "Waiting to start"

@@ -1,5 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 import time_machine
 from sqlalchemy import delete, text
@@ -13,6 +11,7 @@ from neve.routes.models import Route, RouteChange
 from neve.routes.service import delete_route, edit_routes
 from tests.photos.builders import create_photo
 from tests.routes.builders import create_route, update_route
+from tests.support.sessions import run_in_other_session
 
 
 @pytest.fixture
@@ -31,15 +30,6 @@ def fetch_delta(client, cursor=""):
 
 def list_ids(delta):
     return [route["id"] for route in delta["routes"]]
-
-
-def run_in_other_session(app, function):
-    def run_with_context():
-        with app.app_context():
-            return function()
-
-    with ThreadPoolExecutor() as executor:
-        return executor.submit(run_with_context).result()
 
 
 def test_first_sync_returns_every_published_route(client, sector, route_a):
