@@ -60,7 +60,7 @@ def _split_title(text: str) -> tuple[str, str]:
     """The title is the front matter's `title`, or else the leading heading."""
     try:
         metadata, content = frontmatter.parse(text)
-    except YAMLError as error:
+    except (YAMLError, ValueError) as error:
         raise InputError("The front matter is not valid YAML: %(cause)s", cause=error) from error
     heading, body = split_leading_heading(content)
     title = str(metadata.get("title") or heading)
