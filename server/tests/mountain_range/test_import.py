@@ -29,6 +29,15 @@ def test_second_import_replaces_the_settings(cli_runner, client, tmp_path, mount
     assert client.get("/range").json["range"]["alpine_elevation_m"] == 1000
 
 
+def test_saved_api_response_can_be_imported(client, tmp_path, mountain_range):
+    path = tmp_path / "range.json"
+    path.write_bytes(client.get("/range").data)
+
+    result = CliRunner().invoke(cli, ["import", str(path), "--dry-run"])
+
+    assert json.loads(result.stdout) == build_range_settings()
+
+
 def test_dry_run_prints_the_settings_without_an_application(tmp_path):
     result = CliRunner().invoke(cli, ["import", write_settings(tmp_path), "--dry-run"])
 
