@@ -4,12 +4,14 @@ import { LOGINS, openConsole, openSecondConsole } from '../support/console';
 
 test('shows a save on the dashboard of a second browser', async ({ page, browser }) => {
   await openConsole(page);
-  const editorPage = await openSecondConsole(browser, 'range/');
+  const editorPage = await openSecondConsole(browser, 'guide/');
+  await editorPage.getByRole('link', { name: 'Edit “' }).first().click();
 
   await editorPage.getByRole('button', { name: 'Save' }).click();
+  await expect(editorPage.getByText('The chapter is saved.')).toBeVisible();
 
   await expect(page.locator('#activity li').first()).toContainText(
-    `Saved the range settings ${LOGINS.editor.name}`,
+    `Saved the chapter “Welcome to the range” ${LOGINS.editor.name}`,
   );
   await editorPage.close();
 });
