@@ -65,7 +65,7 @@ def test_readme_and_hidden_files_are_ignored(tmp_path, write_file):
         ("# Accès".encode("utf-16"), "The file is not UTF-8 text"),
         ("# A\0", "The text contains a null character"),
         ("---\ntitle: [\n---\n", "The front matter is not valid YAML"),
-        ("---\ndate: 2027-31-01\n---\n# A", "not valid YAML: month must be in 1..12"),
+        ("---\ndate: 2027-31-01\n---\n# A", "The front matter is not valid YAML: month must be"),
         ("# A\n![](absent.jpg)", "The image “absent.jpg” is not a file in the guidebook"),
         ("# A\n![](https://images.example/a.jpg)", "The image “https://images.example/a.jpg”"),
         ("# A\n![](my hut.jpg)", "“![](my hut.jpg)” is not a Markdown image"),
