@@ -7,6 +7,7 @@ from dev.server.seeds.guide import seed_guide
 from dev.server.seeds.publications import seed_current_publications
 from dev.server.seeds.routes import seed_routes
 from dev.server.seeds.terrain import seed_terrain
+from neve.editors.service import list_editors
 from neve.extensions import db
 from neve.mountain_range.importer import parse_range_settings
 from neve.mountain_range.service import find_range, save_range
@@ -22,7 +23,9 @@ def is_sample_range() -> bool:
 
 def seed_database() -> None:
     """Seed an empty database, then renew the sample range's dated content."""
-    seed_editors()
+    # The test logins are public, so they must not join the accounts of a real team.
+    if is_sample_range() or not list_editors():
+        seed_editors()
     if find_range() is None:
         save_range(SAMPLE_SETTINGS)
         seed_terrain()
