@@ -8,7 +8,7 @@ from neve.console.i18n import translate_error
 from neve.extensions import db
 from neve.feeds.models import Source
 from neve.feeds.polling import poll_source
-from neve.reports.service import find_report_source, list_reports, select_public_reports
+from neve.reports.service import filter_public_reports, find_report_source, list_reports
 from neve.weather.service import find_forecast_source, find_public_forecast
 
 blueprint = Blueprint("feeds", __name__, url_prefix="/feeds", template_folder="templates")
@@ -30,7 +30,7 @@ def list_feeds() -> str:
         forecast=find_public_forecast(),
         report_source=find_report_source(),
         reports=reports,
-        public_reports=select_public_reports(reports),
+        public_reports=filter_public_reports(reports),
     )
 
 

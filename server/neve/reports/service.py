@@ -32,12 +32,12 @@ def list_reports() -> list[Report]:
     return list(db.session.scalars(query))
 
 
-def select_public_reports(reports: list[Report]) -> list[Report]:
+def filter_public_reports(reports: list[Report]) -> list[Report]:
     return [report for report in reports if not report.is_hidden][:MAX_PUBLIC_REPORT_COUNT]
 
 
 def list_public_reports() -> list[Report]:
-    return select_public_reports(list_reports())
+    return filter_public_reports(list_reports())
 
 
 def prune_reports() -> None:

@@ -9,10 +9,10 @@ from neve.stations.parser import ParserOptions, parse_station_file
 from neve.stations.readings import Reading
 from neve.stations.schemas import StationReadingSchema
 from neve.stations.service import (
+    filter_recent_readings,
     get_parser_options,
     require_station,
     save_readings,
-    select_recent_readings,
 )
 from neve.stations.table import MAX_FILE_SIZE_MB
 from neve.stations.timestamps import DATE_ORDERS, MAX_UTC_OFFSET_HOURS, MIN_UTC_OFFSET_HOURS
@@ -95,7 +95,7 @@ def import_readings(
             date_order or defaults.date_order,
         )
         readings = _read_file(path, options)
-        recent_readings = select_recent_readings(readings)
+        recent_readings = filter_recent_readings(readings)
         save_readings(station, recent_readings)
     click.echo(f"Stored the latest {len(recent_readings)} of {len(readings)} readings.")
 

@@ -6,7 +6,7 @@ from neve.feeds.history import HISTORY_RETENTION
 from neve.feeds.http import Fetch
 from neve.stations.models import Station
 from neve.stations.parser import ParsedFile, parse_station_file
-from neve.stations.service import get_parser_options, save_readings, select_recent_readings
+from neve.stations.service import filter_recent_readings, get_parser_options, save_readings
 from neve.stations.table import MAX_FILE_SIZE_MB
 
 
@@ -16,7 +16,7 @@ def fetch_readings(station: Station, fetch: Fetch) -> ParsedFile:
         station.url, params=_build_params(station.url), max_bytes=MAX_FILE_SIZE_MB * 1_000_000
     )
     parsed_file = parse_station_file(response.content, get_parser_options(station))
-    return replace(parsed_file, readings=select_recent_readings(parsed_file.readings))
+    return replace(parsed_file, readings=filter_recent_readings(parsed_file.readings))
 
 
 def poll_station(station: Station, fetch: Fetch) -> None:

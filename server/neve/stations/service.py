@@ -78,7 +78,7 @@ def get_parser_options(station: Station) -> ParserOptions:
     )
 
 
-def select_recent_readings(readings: list[Reading]) -> list[Reading]:
+def filter_recent_readings(readings: list[Reading]) -> list[Reading]:
     """Return the readings (oldest first) within HISTORY_RETENTION, or else the latest one."""
     now = get_current_time()
     # No UTC offset explains a time that is days ahead: that row alone is corrupt.
@@ -96,7 +96,7 @@ def select_recent_readings(readings: list[Reading]) -> list[Reading]:
 
 
 def save_readings(station: Station, readings: list[Reading]) -> None:
-    """Insert or update the result of `select_recent_readings`."""
+    """Insert or update the result of `filter_recent_readings`."""
     statement = insert(StationReading)
     db.session.execute(
         statement.on_conflict_do_update(

@@ -39,7 +39,7 @@
               {{ ui.chip(_("Not among the app’s latest %(count)s", count=public_reports | length)) }}
             {% endif %}
             {% for photo in report.photos %}
-              <a href="{{ url_for('files_api.get_file', key=photo.key) }}" target="_blank"><img class="thumbnail" src="{{ url_for('files_api.get_file', key=photo.thumbnail_key) }}" alt="{{ _('Photo %(number)s', number=loop.index) }}"></a>
+              <a href="{{ get_file_url(photo.key) }}" target="_blank"><img class="thumbnail" src="{{ get_file_url(photo.thumbnail_key) }}" alt="{{ _('Photo %(number)s', number=loop.index) }}"></a>
             {% endfor %}
             {% if report.is_hidden %}
               {{ ui.post_button(_("Show"), url_for("console.reports.restore_report", report_id=report.id), icon="eye") }}

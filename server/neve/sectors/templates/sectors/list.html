@@ -18,7 +18,7 @@
           {% for manifest in manifests %}
             <li>
               {% if manifest.thumbnail_key %}
-                <img class="thumbnail" src="{{ url_for('files_api.get_file', key=manifest.thumbnail_key) }}" alt="">
+                <img class="thumbnail" src="{{ get_file_url(manifest.thumbnail_key) }}" alt="">
               {% endif %}
               <div class="grow">
                 <a href="{{ url_for('.edit_sector', sector_id=manifest.sector.id) }}">{{ manifest.sector.name }}</a>

@@ -16,6 +16,6 @@
 {% endblock %}
 
 {% block preview %}
-  <img class="preview-image" src="{{ url_for('files_api.get_file', key=form.preview.key) }}" alt="{{ _('Latest image') }}">
+  <img class="preview-image" src="{{ get_file_url(form.preview.key) }}" alt="{{ _('Latest image') }}">
   <p class="muted">{{ _("Taken %(time)s (%(age)s)", time=form.preview.taken_at | format_instant, age=form.preview.taken_at | format_relative_time) }}</p>
 {% endblock %}

@@ -13,7 +13,7 @@
     {% set frame = frames_by_id[webcam.id] | last %}
     {% call ui.card() %}
       {% if frame %}
-        <img class="card-image" src="{{ url_for('files_api.get_file', key=frame.key) }}" alt="{{ _('Latest image') }}">
+        <img class="card-image" src="{{ get_file_url(frame.key) }}" alt="{{ _('Latest image') }}">
       {% else %}
         <p class="card-image missing-image">{{ _("No image yet") }}</p>
       {% endif %}
