@@ -3,7 +3,8 @@
 from flask import Flask, make_response, redirect, render_template, request, url_for
 from flask_babel import lazy_gettext
 from flask_wtf.csrf import CSRFError
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import NumericValueOutOfRange
+from sqlalchemy.exc import DataError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug import Response
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, Unauthorized
@@ -48,6 +49,13 @@ def handle_database_error(error: Exception) -> Response:
     if is_console_path(request.path):
         return _render_error_page(503, str(MESSAGES[503]))
     return json_response
+
+
+def handle_data_error(error: DataError) -> Response:
+    """An id or page number that overflows PostgreSQL's integers names nothing."""
+    if not isinstance(error.orig, NumericValueOutOfRange):
+        raise error
+    return _render_error_page(404, str(MESSAGES[404]))
 
 
 def handle_input_error(error: InputError) -> Response:

@@ -5,11 +5,17 @@ from collections.abc import Iterable, Mapping
 from flask import Blueprint, Flask, url_for
 from flask_mail import Mail
 from flask_wtf.csrf import generate_csrf
+from sqlalchemy.exc import DataError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from neve.console import labels
 from neve.console.config import URL_PREFIX, load_console_config
-from neve.console.error_pages import handle_input_error, is_script_request, register_error_pages
+from neve.console.error_pages import (
+    handle_data_error,
+    handle_input_error,
+    is_script_request,
+    register_error_pages,
+)
 from neve.console.formatting import TEMPLATE_FILTERS
 from neve.console.i18n import LANGUAGE_NAMES, get_language, init_i18n, translate_error
 from neve.console.live import init_live_updates
@@ -57,6 +63,7 @@ def _create_blueprint(blueprints: Iterable[Blueprint]) -> Blueprint:
     console.before_request(check_request)
     console.before_request(redirect_until_range_exists)
     console.after_request(add_security_headers)
+    console.register_error_handler(DataError, handle_data_error)
     console.register_error_handler(InputError, handle_input_error)
     for blueprint in blueprints:
         console.register_blueprint(blueprint)

@@ -40,6 +40,6 @@ def show_terrain() -> ResponseReturnValue:
     )
 
 
-@blueprint.get("/builds/<int(max=2147483647):build_id>")
+@blueprint.get("/builds/<int:build_id>")
 def show_build(build_id: int) -> ResponseReturnValue:
     return render_template("maps/build.html", build=db.get_or_404(MapBuild, build_id))

@@ -28,3 +28,8 @@ def test_form_sent_while_postgresql_is_down_returns_its_text(console_client):
 @pytest.mark.parametrize("path", ["missing", "guide/pages/missing/edit", "guide/pages/%00/edit"])
 def test_unknown_page_is_not_found(console_client, path):
     assert list_texts(console_client.get(f"/console/{path}"), "h1") == ["Page not found"]
+
+
+@pytest.mark.parametrize("path", ["bulletins/revisions/", "terrain/builds/", "audit-log/?page="])
+def test_number_beyond_the_integer_range_is_not_found(console_client, path):
+    assert console_client.get(f"/console/{path}{10**20}").status_code == 404
