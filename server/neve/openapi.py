@@ -5,7 +5,7 @@ import json
 from flask import Flask
 
 from neve.api.setup import register_api
-from neve.app import API_BLUEPRINTS
+from neve.registry import API_BLUEPRINTS
 
 
 def render_openapi_document() -> str:
