@@ -2,13 +2,13 @@
 
 import gzip
 import hashlib
-import json
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import wraps
 from threading import Condition
 from typing import Any
 
+import orjson
 from cachetools import TTLCache, cached
 from flask import Flask, Response, current_app, request
 from flask_smorest import Blueprint
@@ -57,15 +57,11 @@ def init_response_cache(app: Flask) -> None:
         # Read the time first: `fetched_at` must not be later than the content.
         envelope = ResponseSchema().dump({"fetched_at": get_current_time()})
         content = load_content()
-        body = _encode_json(envelope | content)
-        etag = hashlib.sha256(_encode_json(content)).hexdigest()[:20]
+        body = orjson.dumps(envelope | content)
+        etag = hashlib.sha256(orjson.dumps(content)).hexdigest()[:20]
         return EncodedResponse(etag, body, gzip.compress(body, compresslevel=6))
 
     app.extensions["response_cache"] = get_response
-
-
-def _encode_json(content: JsonObject) -> bytes:
-    return json.dumps(content, ensure_ascii=False, separators=(",", ":"), allow_nan=False).encode()
 
 
 def _create_response(encoded: EncodedResponse) -> Response:

@@ -1,12 +1,11 @@
 """The health endpoint."""
 
 from marshmallow import fields, validate
-from sqlalchemy import select
 
 from neve.api.blueprint import ApiBlueprint
 from neve.api.schemas import ResponseSchema
 from neve.database import JsonObject
-from neve.extensions import db
+from neve.mountain_range.service import find_range
 
 blueprint = ApiBlueprint("health_api", __name__)
 
@@ -18,6 +17,6 @@ class HealthResponseSchema(ResponseSchema):
 @blueprint.get("/health")
 @blueprint.cached_response(HealthResponseSchema)
 def get_health() -> JsonObject:
-    """Answer 200 while the database is reachable, and 503 otherwise."""
-    db.session.execute(select(1))
+    """Answer 200 while the database is reachable and has its tables."""
+    find_range()
     return {"status": "ok"}

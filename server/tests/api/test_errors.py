@@ -2,6 +2,7 @@ import pytest
 
 from neve.app import create_app
 from neve.extensions import db
+from tests.console.mail_server import find_free_port
 from tests.support.databases import refuse_connections
 
 
@@ -23,8 +24,9 @@ def test_unreachable_database_gives_503(environment, tmp_path, path):
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
 
 
-def test_reading_does_not_need_redis(app, environment, tmp_path):
-    app_without_redis = create_app(environment | {"REDIS_URL": f"unix://{tmp_path}/redis.sock"})
+def test_reading_does_not_need_redis(app, environment):
+    redis_url = f"redis://127.0.0.1:{find_free_port()}"
+    app_without_redis = create_app(environment | {"REDIS_URL": redis_url})
 
     assert app_without_redis.test_client().get("/bulletin").status_code == 200
 
