@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import en from '../../locales/en';
@@ -12,6 +12,8 @@ const PHONES = [
 const TRANSLATIONS = { en, fr };
 const MAX_IMAGE_HEIGHT = 3600;
 const TRANSITION_DURATION_MS = 350;
+// An untranslated key, an unfilled placeholder or a missing value.
+const RAW_TEXT_PATTERN = new RegExp(`\\b(${Object.keys(en).join('|')})\\.[a-z]|{{|undefined|NaN`);
 
 /** Returns how far the longest visible scroll view extends beyond its frame. */
 function measureOverflowHeight() {
@@ -33,6 +35,7 @@ async function saveScreenshot(page, path) {
   );
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.screenshot({ path });
+  expect(await page.innerText('body')).not.toMatch(RAW_TEXT_PATTERN);
 }
 
 /**
