@@ -48,7 +48,12 @@ export default function MapButtons() {
           onPress={() => setSheetName('download')}
         />
       </View>
-      <Sheet isVisible={sheetName === 'layers'} title={t('map.layers.title')} onClose={closeSheet}>
+      <Sheet
+        isVisible={sheetName === 'layers'}
+        isBackdropClear
+        title={t('map.layers.title')}
+        onClose={closeSheet}
+      >
         <LayerOptions />
       </Sheet>
       <Sheet

@@ -16,7 +16,7 @@ import AppText from './AppText';
 const DISMISS_DISTANCE = 80;
 
 /** A bottom sheet. The backdrop, a downward drag and Android's back button call `onClose`. */
-export default function Sheet({ isVisible, onClose, title, children }) {
+export default function Sheet({ isVisible, isBackdropClear = false, onClose, title, children }) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
@@ -29,7 +29,7 @@ export default function Sheet({ isVisible, onClose, title, children }) {
       navigationBarTranslucent
     >
       {/* On Android a modal is outside the application's gesture root. */}
-      <GestureHandlerRootView style={styles.container}>
+      <GestureHandlerRootView style={[styles.container, !isBackdropClear && styles.backdrop]}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -78,7 +78,8 @@ function SheetPanel({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', backgroundColor: COLORS.backdrop },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { backgroundColor: COLORS.backdrop },
   panel: {
     maxHeight: '86%',
     borderTopLeftRadius: RADII.hero,

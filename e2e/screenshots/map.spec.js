@@ -19,15 +19,17 @@ async function openMap({ page, openScreen }, { camera, ...options } = {}) {
   return mapFrame;
 }
 
+function openPosition(context, position) {
+  return openMap(context, {
+    path: ROUTE_PATH,
+    camera: CIRQUE_CAMERA,
+    isSubscriber: true,
+    switchValues: { locationPermission: 'granted', position },
+  });
+}
+
 function capturePosition(name, position) {
-  captureState(name, (context) =>
-    openMap(context, {
-      path: ROUTE_PATH,
-      camera: CIRQUE_CAMERA,
-      isSubscriber: true,
-      switchValues: { locationPermission: 'granted', position },
-    }),
-  );
+  captureState(name, (context) => openPosition(context, position));
 }
 
 captureState('map', (context) => openMap(context));
@@ -60,7 +62,7 @@ for (const overlay of ['ates', 'slope']) {
 }
 
 captureState('map-3d', async (context) => {
-  const mapFrame = await openMap(context, { camera: CIRQUE_CAMERA });
+  const mapFrame = await openPosition(context, { point: RIDGE_POINT, accuracyMeters: 90 });
   await context.page.getByRole('switch', { name: context.t('map.view3d') }).click();
   await moveMap(mapFrame, { bearing: -40 });
 });
