@@ -12,8 +12,7 @@ from pathlib import PurePath
 from typing import Any
 
 from flask_babel import format_decimal, gettext
-from flask_wtf.file import FileField, MultipleFileField
-from werkzeug.datastructures import FileStorage
+from flask_wtf.file import FileField
 from wtforms import (
     DateTimeLocalField,
     Field,
@@ -171,23 +170,22 @@ class UploadField(FileField):
         self.max_bytes = max_bytes
         self.extensions = extensions
 
-    def list_uploads(self) -> list[FileStorage]:
-        return [self.data] if self.data else []
-
     def pre_validate(self, form: BaseForm) -> None:
-        for upload in self.list_uploads():
-            if PurePath(upload.filename or "").suffix[1:].lower() not in self.extensions:
-                raise ValidationError(
-                    gettext(
-                        "%(file_name)s is not one of these file types: %(types)s.",
-                        file_name=upload.filename,
-                        types=", ".join(self.extensions).upper(),
-                    )
+        upload = self.data
+        if not upload:
+            return
+        if PurePath(upload.filename).suffix[1:].lower() not in self.extensions:
+            raise ValidationError(
+                gettext(
+                    "%(file_name)s is not one of these file types: %(types)s.",
+                    file_name=upload.filename,
+                    types=", ".join(self.extensions).upper(),
                 )
-            size_bytes = upload.stream.seek(0, os.SEEK_END)
-            upload.stream.seek(0)
-            if size_bytes > self.max_bytes:
-                raise ValidationError(self.format_size_error(upload.filename))
+            )
+        size_bytes = upload.stream.seek(0, os.SEEK_END)
+        upload.stream.seek(0)
+        if size_bytes > self.max_bytes:
+            raise ValidationError(self.format_size_error(upload.filename))
 
     def format_size_error(self, file_name: str | None) -> str:
         return gettext(
@@ -195,13 +193,6 @@ class UploadField(FileField):
             file_name=file_name,
             limit=format_size(self.max_bytes),
         )
-
-
-class MultipleUploadField(MultipleFileField, UploadField):
-    """Several files, each of at most `max_bytes`."""
-
-    def list_uploads(self) -> list[FileStorage]:
-        return self.data or []
 
 
 def require_either_language(form: BaseForm, french_field: Field) -> None:

@@ -10,7 +10,6 @@ from neve.console.fields import (
     CellsField,
     LocalDateTimeField,
     LongTextField,
-    MultipleUploadField,
     NumberField,
     TextField,
     UploadField,
@@ -29,7 +28,6 @@ class ExampleForm(ConsoleForm):
     issued_at = LocalDateTimeField("Issued", [Optional()])
     cells = CellsField("Cells")
     track = UploadField("Track", max_bytes=1_000_000, extensions=["gpx", "kml"])
-    photos = MultipleUploadField("Photos", max_bytes=1_000_000, extensions=["jpg"])
 
 
 @pytest.fixture
@@ -114,10 +112,10 @@ def test_upload_rejects_another_file_type(submit_form):
     ]
 
 
-def test_multiple_upload_names_the_file_over_the_limit(submit_form):
-    photos = [(BytesIO(b"x"), "small.jpg"), (BytesIO(bytes(1_000_001)), "large.jpg")]
+def test_upload_names_the_file_over_the_limit(submit_form):
+    track = (BytesIO(bytes(1_000_001)), "large.gpx")
 
-    assert submit_form(photos=photos).photos.errors == ["large.jpg is larger than 1\u00a0MB."]
+    assert submit_form(track=track).track.errors == ["large.gpx is larger than 1\u00a0MB."]
 
 
 def render_submitted_form(app, source, **values):
@@ -148,7 +146,7 @@ def test_bilingual_fields_have_distinct_labels(app):
 
 def test_form_with_an_upload_is_multipart(app):
     page = render_submitted_form(
-        app, "{% call ui.form(form) %}{{ ui.field(form.photos) }}{% endcall %}"
+        app, "{% call ui.form(form) %}{{ ui.field(form.track) }}{% endcall %}"
     )
 
     assert page.form["enctype"] == "multipart/form-data"

@@ -8,11 +8,6 @@ const RESUBMIT_DELAY_MS = 5000;
 
 let isSubmissionApproved = false;
 
-/** Call after saving `form` by script, so that leaving the page does not prompt. */
-export function markSaved(form) {
-  form.removeAttribute('data-unsaved');
-}
-
 async function approveSubmission(form, submitter) {
   const question = submitter?.dataset.confirm;
   if (question && !(await confirmAction(question))) return false;
@@ -37,7 +32,7 @@ async function interceptSubmission(event) {
     form.ariaBusy = null;
     return;
   }
-  markSaved(form);
+  form.removeAttribute('data-unsaved');
   isSubmissionApproved = true;
   form.requestSubmit(submitter);
   isSubmissionApproved = false;
