@@ -26,10 +26,19 @@ def dispatch_due_polls() -> None:
 
 @shared_task(name="feeds.poll", soft_time_limit=POLL_TIME_LIMIT_S)
 def run_poll(source_id: str) -> None:
-    if source := db.session.get(Source, source_id):
-        poll_source(source)
-        db.session.commit()
-        emit_event("feeds", "polled")
+    source = db.session.get(Source, source_id)
+    if source is None:
+        return
+    polled_settings = source.read_settings
+    poll_source(source)
+    # An editor can save other settings during the request. The flush locks the row.
+    db.session.flush()
+    db.session.refresh(source)
+    if source.read_settings != polled_settings:
+        db.session.rollback()
+        return
+    db.session.commit()
+    emit_event("feeds", "polled")
 
 
 @shared_task(name="feeds.prune")

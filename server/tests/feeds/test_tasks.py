@@ -2,12 +2,13 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select, text
+from werkzeug import Response
 
 from neve.extensions import db
 from neve.feeds.polling import poll_source
 from neve.feeds.tasks import dispatch_due_polls, prune_history, run_poll
 from neve.files.tasks import prune_files
-from neve.stations.models import StationReading
+from neve.stations.models import Station, StationReading
 from neve.webcams.models import WebcamFrame
 from tests.feeds.builders import NOW, poll_with_content
 from tests.photos.builders import build_image
@@ -58,6 +59,21 @@ def test_poll_notifies_the_console(serve_content, live_events):
     run_poll.run(create_station(url=serve_content("/ridge.csv", encode_series([0]))).id)
 
     assert live_events == [{"topic": "feeds", "name": "polled", "payload": {}}]
+
+
+def test_poll_stores_nothing_if_the_url_changed_meanwhile(app, mock_server):
+    def change_url_and_respond(_request):
+        with app.app_context():
+            db.session.get_one(Station, "ridge").url = "https://logger.test/valley.csv"
+            db.session.commit()
+        return Response(encode_series([0]))
+
+    mock_server.expect_request("/ridge.csv").respond_with_handler(change_url_and_respond)
+    create_station(id="ridge", url=mock_server.url_for("/ridge.csv"))
+
+    run_poll.run("ridge")
+
+    assert count_rows(StationReading) == 0
 
 
 def test_poll_of_a_deleted_source_does_nothing(live_events):
