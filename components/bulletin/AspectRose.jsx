@@ -24,7 +24,7 @@ export default function AspectRose({
       <Svg width={size} height={size} viewBox="-70 -70 140 140">
         <G stroke={COLORS.surface} strokeWidth={1.5} strokeLinejoin="round">
           <Path d={buildCellsPath(ALL_CELLS)} fill={COLORS.surfaceMuted} />
-          <Path d={buildCellsPath(cells)} fill={COLORS.accent} />
+          {cells.length > 0 && <Path d={buildCellsPath(cells)} fill={COLORS.accent} />}
         </G>
         <CellBoundary cells={dashedCells} dashArray="2.5 4.5" />
         <CellBoundary cells={outlinedCells} />
