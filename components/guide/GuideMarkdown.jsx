@@ -5,6 +5,7 @@ import Markdown from 'react-native-markdown-display';
 import { markdownParser } from '../../domain/markdown';
 import { markMatches, parseQuery } from '../../domain/textSearch';
 import useOpenUrl from '../../hooks/useOpenUrl';
+import { preventSymbolLigatures } from '../ui/ligatures';
 import GuideFigure from './GuideFigure';
 import HighlightedSegments from './HighlightedSegments';
 import { markdownStyles as styles } from './markdownStyles';
@@ -58,12 +59,13 @@ function GuideMarkdown({ body, images, query = '' }) {
   }
 
   function renderText({ key, content }, _children, _parents, _styles, inheritedStyle) {
+    const text = preventSymbolLigatures(content);
     return (
       <Text key={key} style={inheritedStyle}>
         {patterns.length > 0 ? (
-          <HighlightedSegments segments={markMatches(content, patterns)} />
+          <HighlightedSegments segments={markMatches(text, patterns)} />
         ) : (
-          content
+          text
         )}
       </Text>
     );

@@ -8,13 +8,15 @@ import { buildExcerpt, markMatches, parseQuery } from '../../domain/textSearch';
 import useFormat from '../../hooks/useFormat';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import { preventSymbolLigatures } from '../ui/ligatures';
 import HighlightedSegments from './HighlightedSegments';
 
 function SearchResultCard({ guide, page, query }) {
   const { localizeField } = useFormat();
   const navigation = useNavigation();
   const patterns = parseQuery(query);
-  const excerpt = buildExcerpt(extractPlainText(localizeField(page, 'body')), patterns);
+  const title = preventSymbolLigatures(localizeField(page, 'title'));
+  const body = preventSymbolLigatures(extractPlainText(localizeField(page, 'body')));
 
   const openPage = () => navigation.navigate('GuidePage', { pageId: page.id, query });
 
@@ -24,10 +26,10 @@ function SearchResultCard({ guide, page, query }) {
         {localizeField(findChapter(guide, page.chapter), 'title')}
       </AppText>
       <AppText variant="heading">
-        <HighlightedSegments segments={markMatches(localizeField(page, 'title'), patterns)} />
+        <HighlightedSegments segments={markMatches(title, patterns)} />
       </AppText>
       <AppText color="textSecondary">
-        <HighlightedSegments segments={excerpt} />
+        <HighlightedSegments segments={buildExcerpt(body, patterns)} />
       </AppText>
     </Card>
   );

@@ -60,6 +60,7 @@ it('requests no image from another host', async () => {
 
 it.each([
   ['HTML as text', '<b>Bold</b>', '<b>Bold</b>'],
+  ['a sign that the font would merge into an arrow', 'At <-10', 'At <\u200C-10'],
   ['the start number of a list', '7. Dig', '7.'],
   ['numbers inside a bulleted list', '- Search\n  1. Probe', '1.'],
   ['a table', '| A | B |\n|---|---|\n| Hut | |', 'Hut'],
