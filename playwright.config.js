@@ -26,11 +26,13 @@ export default defineConfig({
     // The console's tests change the sample content, so they run after those that read it.
     { name: 'console', testDir: 'e2e/console', use: { viewport: { width: 1400, height: 900 } } },
     {
-      name: 'screenshots',
+      name: 'app-screenshots',
       testDir: 'e2e/screenshots',
+      testIgnore: 'console-*',
       fullyParallel: true,
       use: { ...PHONE, deviceScaleFactor: 1.5 },
     },
+    { name: 'console-screenshots', testDir: 'e2e/screenshots', testMatch: 'console-*' },
   ],
   webServer: [
     {
