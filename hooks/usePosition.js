@@ -11,7 +11,12 @@ const STALE_CHECK_MARGIN_MS = 100;
 
 // iOS reports the permission as denied while location services are off, so they are read first.
 async function readAccess(location, readPermission) {
-  return (await location.hasServicesEnabled()) ? readPermission() : 'disabled';
+  try {
+    return (await location.hasServicesEnabled()) ? await readPermission() : 'disabled';
+  } catch {
+    // The system's location service is unreachable, and its settings are the only remedy.
+    return 'disabled';
+  }
 }
 
 /**
@@ -61,5 +66,7 @@ export default function usePosition(isEnabled = true) {
   }
 
   const fix = isEnabled ? lastFix : null;
-  return { access, fix, quality: fix && getFixQuality(fix, nowMs), requestAccess };
+  // Without access no newer fix can follow.
+  const quality = fix && (access === 'granted' ? getFixQuality(fix, nowMs) : 'stale');
+  return { access, fix, quality, requestAccess };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SLOPE_CLASSES } from '../../assets/styles/tokens';
 import { findAtesClass } from '../../domain/mapQueries';
+import useAndroidBackButton from '../../hooks/useAndroidBackButton';
 import useFormat from '../../hooks/useFormat';
 import useMapChannel from '../../hooks/useMapChannel';
 import useResourceData from '../../hooks/useResourceData';
@@ -15,6 +16,7 @@ import { ColorSwatch } from './legends';
 import MapCard from './MapCard';
 
 const PENDING_VALUE = '…';
+const UNKNOWN_SAMPLE = { elevationMeters: null, slopeMinDegrees: null };
 
 /** Returns the page's `{ elevationMeters, slopeMinDegrees }` at `point`, or null until it answers. */
 function useTerrainSample(point) {
@@ -22,9 +24,12 @@ function useTerrainSample(point) {
   const [result, setResult] = useState(null);
   useEffect(() => {
     let isCurrent = true;
-    channel?.sendRequest('sampleTerrain', { point }).then((sample) => {
-      if (isCurrent) setResult({ point, sample });
-    });
+    channel
+      ?.sendRequest('sampleTerrain', { point })
+      .catch(() => UNKNOWN_SAMPLE)
+      .then((sample) => {
+        if (isCurrent) setResult({ point, sample });
+      });
     return () => {
       isCurrent = false;
     };
@@ -63,6 +68,8 @@ export default function PointCard({ point, onClose }) {
   const rating = useMemo(() => ates && findAtesClass(point, ates.zones), [ates, point]);
   const slopeClass = SLOPE_CLASSES.find(({ minDegrees }) => minDegrees === sample?.slopeMinDegrees);
   const missingRatingKey = ates ? 'map.point.notRated' : 'map.noData';
+
+  useAndroidBackButton(onClose);
 
   return (
     <MapCard contentStyle={styles.content}>

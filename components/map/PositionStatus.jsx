@@ -33,7 +33,11 @@ export default function PositionStatus({ fix, quality, route, isSearching, isOnM
       {quality === 'inaccurate' && (
         <MapPill
           icon={faSatellite}
-          label={t('map.position.lowAccuracy', { radius: formatLength(fix.accuracyMeters) })}
+          label={
+            fix.accuracyMeters === null
+              ? t('map.position.unknownAccuracy')
+              : t('map.position.lowAccuracy', { radius: formatLength(fix.accuracyMeters) })
+          }
         />
       )}
       {offRouteMeters !== null && (

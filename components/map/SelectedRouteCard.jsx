@@ -1,20 +1,15 @@
-import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { RADII } from '../../assets/styles/tokens';
-import { isRouteClosed } from '../../domain/closures';
-import useClosures from '../../hooks/useClosures';
 import useFormat from '../../hooks/useFormat';
 import useIsRouteUnlocked from '../../hooks/useIsRouteUnlocked';
-import { selectToday } from '../../store/calendar';
+import ClosedChip from '../closures/ClosedChip';
 import StoredImage from '../photos/StoredImage';
 import RouteChips from '../routes/RouteChips';
 import AppText from '../ui/AppText';
-import Chip from '../ui/Chip';
 import IconBadge from '../ui/IconBadge';
 import IconButton from '../ui/IconButton';
 import Touchable from '../ui/Touchable';
@@ -34,7 +29,6 @@ export default function SelectedRouteCard({ route, onPress, onClose }) {
   const { t } = useTranslation();
   const { localizeField } = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const isClosed = isRouteClosed(useClosures(), route, useSelector(selectToday));
 
   return (
     <MapCard contentStyle={styles.content}>
@@ -45,7 +39,7 @@ export default function SelectedRouteCard({ route, onPress, onClose }) {
             {localizeField(route, 'name')}
           </AppText>
           <RouteChips route={route}>
-            {isClosed && <Chip variant="dark" icon={faBan} label={t('closures.closed')} />}
+            <ClosedChip route={route} />
           </RouteChips>
         </View>
       </Touchable>

@@ -48,6 +48,15 @@ describe('locate', () => {
     expect(services.links.openLocationSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('points to the settings when the system’s location service fails', async () => {
+    const { services } = await renderMap({ isSubscriber: true });
+    services.location.requestPermission = () => Promise.reject(new Error('Service unavailable.'));
+
+    await pressLocate();
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+
   it('replaces the explanation with the dot on return from the settings', async () => {
     const environment = await renderMap({
       isSubscriber: true,
@@ -109,6 +118,21 @@ describe('the dot', () => {
     await flushUpdates(() => jest.advanceTimersByTime(61_000));
 
     expect(getDot(environment).properties.quality).toBe('stale');
+  });
+
+  it('turns stale as soon as location services are found to be off', async () => {
+    const environment = await renderMapWithPosition({ point: POINT });
+    environment.switches.setValues({ hasLocationServices: false });
+
+    await flushUpdates(() => environment.setTime('2027-01-13T14:00:10Z'));
+
+    expect(getDot(environment).properties.quality).toBe('stale');
+  });
+
+  it('says so when its accuracy is unknown', async () => {
+    await renderMapWithPosition({ point: POINT, accuracyMeters: null });
+
+    expect(screen.getByText('Accuracy unknown')).toBeVisible();
   });
 
   it('is the only content that a fix sends to the page', async () => {

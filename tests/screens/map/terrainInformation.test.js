@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildAtesZone, locatePointNearRoute } from '../../builders/map';
 import { pressRole } from '../../support/pressElement';
+import { flushUpdates } from '../../support/renderApp';
 import { renderMap, renderMapWithPosition, sendFromPage } from '../../support/renderMap';
 
 async function inspectPoint({ zones, sample, ...options } = {}) {
@@ -28,6 +30,29 @@ describe('a long press', () => {
     await inspectPoint({ sample: { elevationMeters: 1000, slopeMinDegrees } });
 
     expect(screen.getByLabelText(`Slope angle, ${expectedText}`)).toBeVisible();
+  });
+
+  it('says "No data" when the page cannot sample the terrain', async () => {
+    const environment = await renderMap();
+    environment.mapPage.requestHandlers.sampleTerrain = () =>
+      Promise.reject(new Error('No canvas.'));
+
+    await sendFromPage(environment, 'longPressed', { point: [-63, 48.6] });
+
+    expect(screen.getByLabelText('Slope angle, No data')).toBeVisible();
+  });
+
+  it('has its card closed by Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const environment = await renderMap();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await sendFromPage(environment, 'longPressed', { point: [-63, 48.6] });
+    platform.restore();
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    await flushUpdates(handleBackPress);
+
+    expect(screen.queryByText('Elevation')).toBeNull();
   });
 
   it('gives the highest class of overlapping zones', async () => {

@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the screen has focus, the back button calls `onPress` and does not navigate. */
+export default function useAndroidBackButton(onPress) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onPress();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onPress]),
+  );
+}
