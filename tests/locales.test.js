@@ -1,5 +1,5 @@
-import en from '../locales/en';
-import fr from '../locales/fr';
+import en from '../locales/en.json';
+import fr from '../locales/fr.json';
 
 /** Returns a map from each dotted key to its text. */
 function flattenMessages(node, path = []) {

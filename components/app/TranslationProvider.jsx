@@ -6,8 +6,8 @@ import { useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import en from '../../locales/en';
-import fr from '../../locales/fr';
+import en from '../../locales/en.json';
+import fr from '../../locales/fr.json';
 import { selectLanguage } from '../../store/settings';
 
 function createI18n(language) {

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { createInstance } from 'i18next';
 
-import en from '../../locales/en';
-import fr from '../../locales/fr';
+import en from '../../locales/en.json';
+import fr from '../../locales/fr.json';
 import { openApp } from './app';
 
 const PHONES = [
