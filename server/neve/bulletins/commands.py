@@ -8,7 +8,7 @@ from neve.bulletins.avalanche_canada.publishing import (
     import_product,
 )
 from neve.bulletins.avalanche_canada.reader import (
-    MAX_PRODUCT_SIZE_BYTES,
+    MAX_PRODUCT_SIZE_MB,
     Product,
     merge_languages,
     parse_product,
@@ -16,7 +16,7 @@ from neve.bulletins.avalanche_canada.reader import (
 from neve.bulletins.schemas import BulletinSchema
 from neve.bulletins.service import build_first_revision
 from neve.cli import INPUT_FILE, CommandGroup, dry_run_option, open_transaction, print_json
-from neve.errors import InputError
+from neve.inputs.files import name_file_in_errors, read_input_file
 
 RESULT_MESSAGES = {
     ImportResult.PUBLISHED: "Published the bulletin for {date}.",
@@ -50,9 +50,5 @@ def import_bulletin(
 
 
 def _read_product(path: Path, selector: str | None, time_zone: str | None) -> Product:
-    with path.open("rb") as file:
-        content = file.read(MAX_PRODUCT_SIZE_BYTES + 1)
-    try:
-        return parse_product(content, selector, time_zone)
-    except InputError as error:
-        raise InputError("%(file_name)s: %(cause)s", file_name=path.name, cause=error) from error
+    with name_file_in_errors(path.name):
+        return parse_product(read_input_file(path, MAX_PRODUCT_SIZE_MB), selector, time_zone)

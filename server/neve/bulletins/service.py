@@ -3,15 +3,14 @@
 from dataclasses import asdict, dataclass
 from datetime import datetime
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from neve.bulletins.models import BulletinRevision, SeasonEnd
 from neve.clock import get_current_time
 from neve.database import JsonObject
 from neve.extensions import db
-
-ADVISORY_LOCK_NAME = "bulletins"
+from neve.locks import acquire_lock
 
 
 @dataclass(frozen=True)
@@ -24,7 +23,7 @@ class RevisionValues:
 
 def lock_bulletins() -> None:
     """Serialize changes to drafts and revisions until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(ADVISORY_LOCK_NAME))))
+    acquire_lock("bulletins")
 
 
 def select_revisions() -> Select[BulletinRevision]:

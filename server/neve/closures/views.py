@@ -39,8 +39,9 @@ def edit_closure(closure_id: str | None = None) -> ResponseReturnValue:
     form = ClosureForm(obj=closure, target=target, version=ClosureSchema().dump(closure))
     if form.validate_on_submit():
         values = {field.name: field.data for field in form if field is not form.version}
-        target_ids = parse_target(values.pop("target"))
-        if publish_closure(Closure(**values, **target_ids)):
+        values |= parse_target(values.pop("target"))
+        values["id"] = closure_id or get_new_closure_id(values)
+        if publish_closure(Closure(**values)):
             title = localize_field(values, "title")
             record_action("Published the closure “%(title)s”", title=title)
         db.session.commit()

@@ -131,7 +131,7 @@ def test_invalid_report_is_refused_with_its_cause(overrides, expected_message):
         (b"[]", "list of products is empty"),
         (b"12", "Invalid input type"),
         (b'{"id": "", "report": {}}', "no forecast for that point"),
-        pytest.param(b" " * 5_000_001, "limited to 5 MB", id="oversized"),
+        pytest.param(b" " * 5_000_001, "larger than 5 MB", id="oversized"),
     ],
 )
 def test_file_without_a_product_is_refused(content, expected_message):
@@ -176,3 +176,7 @@ def test_decomposed_accents_give_the_same_product():
     product = parse_product(unicodedata.normalize("NFD", text).encode())
 
     assert product.content["headline_fr"] == "Plaques à vent"
+
+
+def test_null_character_is_removed_from_a_text():
+    assert read_product(highlights="<p>Wind\0 slabs</p>").content["headline_en"] == "Wind slabs"

@@ -91,6 +91,17 @@ def test_outdated_form_does_not_undo_an_extension(console_client):
     assert list_served_closures(console_client)[0]["ends_on"] == "2027-03-01"
 
 
+@pytest.mark.parametrize("submission_count", [1, 2])
+def test_reused_form_adds_a_closure_and_keeps_the_first(console_client, submission_count):
+    publish_closure(console_client, id="caribou")
+
+    for _ in range(submission_count):
+        publish_closure(console_client, id="caribou", target="route:north-bowl", title_en="Bowl")
+
+    titles = [closure["title_en"] for closure in list_served_closures(console_client)]
+    assert sorted(titles) == ["Bowl", "Caribou"]
+
+
 def test_repeated_submission_publishes_once(console_client):
     publish_closure(console_client, id="caribou")
     publish_closure(console_client, id="caribou")

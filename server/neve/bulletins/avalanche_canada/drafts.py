@@ -5,7 +5,7 @@ from flask import current_app
 from shapely.geometry import shape
 
 from neve.bulletins.avalanche_canada.reader import (
-    MAX_PRODUCT_SIZE_BYTES,
+    MAX_PRODUCT_SIZE_MB,
     Product,
     merge_languages,
     parse_product,
@@ -31,7 +31,7 @@ def fetch_current_product() -> Product:
         result = fetch_url(
             f"{base_url}/forecasts/{language}/products/point",
             params={"lat": f"{point.y:.4f}", "long": f"{point.x:.4f}"},
-            max_bytes=MAX_PRODUCT_SIZE_BYTES,
+            max_bytes=MAX_PRODUCT_SIZE_MB * 1_000_000,
         )
         products.append(parse_product(result.content, None, mountain_range.time_zone))
     return merge_languages(products)

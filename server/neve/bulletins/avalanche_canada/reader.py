@@ -1,6 +1,5 @@
 """Converts product JSON to the content of a bulletin."""
 
-import json
 import textwrap
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -26,9 +25,10 @@ from neve.bulletins.content import (
 from neve.cells import CELLS, format_cell
 from neve.database import JsonObject
 from neve.errors import InputError
+from neve.inputs.files import validate_file_size
+from neve.inputs.json_content import parse_json
 
 MAX_PRODUCT_SIZE_MB = 5
-MAX_PRODUCT_SIZE_BYTES = MAX_PRODUCT_SIZE_MB * 1_000_000
 MAX_LISTED_TITLE_LENGTH = 40
 # A product does not state its language, but its band labels are translated.
 LANGUAGE_BY_TREELINE_LABEL = {"treeline": "en", "limite forestière": "fr"}
@@ -54,12 +54,8 @@ def parse_product(
     content: bytes, selector: str | None = None, default_time_zone: str | None = None
 ) -> Product:
     """Read one product. `selector` is the id, owner or title that picks it from a list."""
-    if len(content) > MAX_PRODUCT_SIZE_BYTES:
-        raise InputError("A product file is limited to %(size)s MB.", size=MAX_PRODUCT_SIZE_MB)
-    try:
-        document = json.loads(content)
-    except (ValueError, RecursionError) as error:
-        raise InputError("The product is not valid JSON: %(cause)s.", cause=str(error)) from error
+    validate_file_size(len(content), MAX_PRODUCT_SIZE_MB)
+    document = parse_json(content)
     if isinstance(document, list):
         document = _select_product(document, selector)
     elif selector:

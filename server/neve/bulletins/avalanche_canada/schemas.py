@@ -9,6 +9,7 @@ from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from neve.bulletins.avalanche_canada.html_text import convert_html_to_text
 from neve.bulletins.content import DAY_COUNT, MAX_PROBLEM_COUNT, PROBLEM_TYPES, SIZES
 from neve.cells import ASPECTS, format_cell
+from neve.inputs.text import sanitize_text
 
 OFF_SEASON = "off_season"
 BAND_CODES = {"alp": "alpine", "tln": "treeline", "btl": "below"}
@@ -62,7 +63,8 @@ class Text(fields.String):
     """A string with composed accents, as the console stores typed text."""
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
-        return unicodedata.normalize("NFC", super()._deserialize(value, attr, data, **kwargs))
+        text = super()._deserialize(value, attr, data, **kwargs)
+        return unicodedata.normalize("NFC", sanitize_text(text))
 
 
 class Html(Text):
