@@ -16,7 +16,7 @@ export default function EmergencyPositionCard() {
   const { links } = useServices();
   const position = usePosition();
   // Rescuers would be sent to where the skier was, not where the skier is.
-  const fix = position.access === 'granted' && position.quality !== 'stale' ? position.fix : null;
+  const fix = position.quality === 'stale' ? null : position.fix;
   const status = STATUSES_BY_ACCESS[position.access] ?? 'searching';
 
   return (
