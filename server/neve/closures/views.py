@@ -5,7 +5,12 @@ from flask_babel import gettext
 from neve.closures.forms import KIND_LABELS, ClosureForm
 from neve.closures.models import Closure
 from neve.closures.schemas import ClosureSchema
-from neve.closures.service import list_active_closures, publish_closure, select_ended_closures
+from neve.closures.service import (
+    get_new_closure_id,
+    list_active_closures,
+    publish_closure,
+    select_ended_closures,
+)
 from neve.closures.targets import get_target, list_target_choices, parse_target
 from neve.console.formatting import get_local_date, localize_field
 from neve.console.forms import render_form
