@@ -137,7 +137,7 @@ def test_list_names_the_route_and_the_dates(french_console_client):
     publish_closure(french_console_client, target="route:north-bowl", starts_on="2027-02-02")
 
     assert list_texts(french_console_client.get(URL), "#closures li") == [
-        "Caribou Cuve nord · Faune Du 2 févr. 2027 jusqu’à nouvel ordre À venir"
+        "Caribou Cuve nord · Faune À partir du 2 févr. 2027, jusqu’à nouvel ordre À venir"
     ]
 
 

@@ -65,7 +65,7 @@ def test_rejected_form_keeps_what_was_typed(console_client, text, expected_error
 
 def test_empty_report_is_rejected(french_console_client):
     assert list_errors(submit_form(french_console_client, URL)) == [
-        "Indiquez au moins une mesure ou un texte."
+        "Entrez au moins une mesure ou un texte."
     ]
 
 
