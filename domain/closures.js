@@ -11,12 +11,12 @@ export function isClosureActive(closure, calendarDate) {
 }
 
 /**
- * A closure applies to the route that it names, else to the routes of its sector, else to all.
+ * A closure names either one route or one sector.
  * @param {Closure} closure
  */
 export function isRouteAffected(closure, route) {
   if (closure.route_id !== null) return closure.route_id === route.id;
-  return closure.sector_id === null || closure.sector_id === route.sector_id;
+  return closure.sector_id === route.sector_id;
 }
 
 export function isRouteClosed(closures, route, calendarDate) {

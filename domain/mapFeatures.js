@@ -37,7 +37,7 @@ export function createPinFeatures(recordsByType) {
   );
 }
 
-/** Adds its `point` and its `route` or `sector` to each closure, and omits range-wide closures. */
+/** Adds its `point` and its `route` or `sector` to each closure, omitting those with an unknown target. */
 export function locateClosures(closures, routes, sectors) {
   return closures.flatMap((closure) => {
     const route = routes.find(({ id }) => id === closure.route_id);
