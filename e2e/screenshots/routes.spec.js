@@ -1,3 +1,4 @@
+import { buildBulletin, buildBulletinResponse } from '../../tests/builders/bulletin';
 import { buildRoutesResponse } from '../../tests/builders/routes';
 import { setSwitchValues } from '../support/app';
 import { routeConditions, waitUntilLoaded } from '../support/conditions';
@@ -79,3 +80,15 @@ captureState(
   },
   FULL_LENGTH,
 );
+
+captureState('route-special-warning', async ({ page, openScreen }) => {
+  const bulletin = buildBulletin({
+    special_warning_en: 'Large natural avalanches are expected through Thursday.',
+    special_warning_fr: 'De grosses avalanches naturelles sont attendues jusqu’à jeudi.',
+  });
+  const options = await routeConditions(page, {
+    responses: { '/bulletin': buildBulletinResponse({ bulletin }) },
+  });
+  await openScreen({ path: ROUTE_PATH, ...options });
+  await waitUntilLoaded(page);
+});
