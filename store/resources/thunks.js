@@ -50,7 +50,8 @@ async function fetchEntry({ api, clock }, name, cachedEntry) {
   const savedAt = clock.getTime();
   const response = await api.getJson(path, { query, etag: cachedEntry?.etag });
   if (response.isNotModified) return { ...cachedEntry, savedAt };
-  if (cachedEntry && isOlderResponse(response.data, cachedEntry.data, savedAt)) {
+  // The cursor orders incremental responses. The server caches each one with its own `fetched_at`.
+  if (cachedEntry && !query && isOlderResponse(response.data, cachedEntry.data, savedAt)) {
     throw new Error(`GET ${path} returned a response older than the cache entry.`);
   }
   const data = mergeData ? mergeData(cachedEntry?.data ?? null, response.data) : response.data;

@@ -3,6 +3,7 @@ import { watchDevice } from '../../store/lifecycle';
 import { selectCacheStatus, selectResourceData } from '../../store/resources/selectors';
 import { openResource, refreshResources } from '../../store/resources/thunks';
 import { buildBulletin, buildBulletinResponse } from '../builders/bulletin';
+import { buildRoutesResponse } from '../builders/routes';
 import { createTestEnvironment } from '../support/createTestEnvironment';
 
 const AMENDED_RESPONSE = buildBulletinResponse({ bulletin: buildBulletin({ revision: 2 }) });
@@ -139,4 +140,18 @@ it('dates a response from its request if the app was suspended in between', asyn
   expect(selectCacheStatus(store.getState(), ['bulletin']).savedAt).toBe(
     Date.parse('2027-01-13T14:00:00Z'),
   );
+});
+
+it('accepts route changes that the server cached before the full list', async () => {
+  const { server, store } = await loadBulletin();
+  server.responses['/routes'] = buildRoutesResponse();
+  await store.dispatch(openResource('routes'));
+  server.responses['/routes'] = buildRoutesResponse([], {
+    is_complete: false,
+    fetched_at: '2027-01-13T13:59:57Z',
+  });
+
+  await store.dispatch(refreshResources(['routes']));
+
+  expect(selectCacheStatus(store.getState(), ['routes']).savedAt).toBeNull();
 });
