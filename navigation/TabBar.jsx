@@ -63,6 +63,7 @@ export default function TabBar({ state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: {
+    paddingHorizontal: 6,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: COLORS.border,

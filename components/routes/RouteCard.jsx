@@ -91,8 +91,9 @@ function BulletinLine({ route }) {
 
 const styles = StyleSheet.create({
   card: { padding: 10, flexDirection: 'row', gap: SPACING.gap },
-  thumbnail: { width: '28%', maxWidth: 96, minHeight: 84, borderRadius: RADII.thumbnail },
-  details: { flex: 1, justifyContent: 'center', gap: 5 },
+  thumbnail: { flexShrink: 1, width: 96, minHeight: 84, borderRadius: RADII.thumbnail },
+  // Wide enough for both chips on one line.
+  details: { flex: 1, minWidth: 202, justifyContent: 'center', gap: 5 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexGrow: 1, maxWidth: '100%' },
   line: { flexDirection: 'row', gap: 6 },

@@ -15,19 +15,19 @@ export default function DarkHeroPage({ image, label, title, children }) {
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.pageContent}>
       <View
-        style={[
-          styles.hero,
-          { minHeight: height * HERO_HEIGHT_RATIO, paddingTop: insets.top + 60 },
-        ]}
+        style={[styles.hero, { minHeight: height * HERO_HEIGHT_RATIO, paddingTop: insets.top }]}
       >
         <Image source={image} style={styles.image} />
-        <Gradient startOffset={0.25} endOffset={0.95} />
-        <AppText variant="label" color="accentOnDark">
-          {label}
-        </AppText>
-        <AppText role="heading" variant="display" color="textOnDark" style={styles.title}>
-          {title}
-        </AppText>
+        {/* The gradient grows with the text, which keeps its contrast at any font scale. */}
+        <View style={styles.heading}>
+          <Gradient endOffset={0.82} />
+          <AppText variant="label" color="accentOnDark">
+            {label}
+          </AppText>
+          <AppText role="heading" variant="display" color="textOnDark" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
       </View>
       <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.page }]}>{children}</View>
     </ScrollView>
@@ -37,7 +37,8 @@ export default function DarkHeroPage({ image, label, title, children }) {
 const styles = StyleSheet.create({
   page: { backgroundColor: COLORS.surfaceDark },
   pageContent: { flexGrow: 1 },
-  hero: { paddingHorizontal: 20, paddingBottom: 8, justifyContent: 'flex-end' },
+  hero: { justifyContent: 'flex-end' },
+  heading: { paddingHorizontal: 20, paddingTop: 90, paddingBottom: 8 },
   // Ends above the gradient's edge, where a fractional height would leave a line of the picture.
   image: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 2 },
   title: { fontSize: 36, lineHeight: 42 },

@@ -25,6 +25,6 @@ export default function MessageState({ icon, title, message, children, style }) 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.gap, gap: 6 },
   icon: { alignSelf: 'center', marginBottom: 6 },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 310, alignSelf: 'center', textAlign: 'center' },
   actions: { marginTop: 10, gap: 4 },
 });
