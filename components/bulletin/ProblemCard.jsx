@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     gap: SPACING.page,
   },
   rose: { alignItems: 'center', gap: 2 },
-  scales: { flexGrow: 1, minWidth: 130, gap: SPACING.gap },
+  scales: { flexGrow: 1, minWidth: 130, maxWidth: '100%', gap: SPACING.gap },
   text: { marginTop: 4, gap: 2 },
 });

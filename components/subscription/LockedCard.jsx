@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../assets/styles/tokens';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -14,6 +15,7 @@ import IconBadge from '../ui/IconBadge';
 export default function LockedCard({ features, actionTitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const openPaywall = () => navigation.navigate('Paywall');
   return (
     <Card style={styles.content}>
@@ -27,7 +29,7 @@ export default function LockedCard({ features, actionTitle }) {
         </View>
         {features.map(({ icon, label }) => (
           <View key={label} style={styles.row}>
-            <Icon icon={icon} color="iconMuted" style={styles.featureIcon} />
+            {!isLargeText && <Icon icon={icon} color="iconMuted" style={styles.featureIcon} />}
             <AppText variant="reading" style={styles.text}>
               {label}
             </AppText>

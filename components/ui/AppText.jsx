@@ -4,7 +4,7 @@ import { COLORS, TEXT_STYLES } from '../../assets/styles/tokens';
 import { preventSymbolLigatures } from './ligatures';
 
 // Large styles grow less, as in both platforms' own type scales, so that a word fits on a line.
-const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.6 };
+const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.6, button: 1.6 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 /** Text in a style of TEXT_STYLES. `color` is a key of COLORS. */
