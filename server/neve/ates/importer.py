@@ -11,7 +11,7 @@ from neve.errors import InputError
 from neve.geodata.features import Feature
 from neve.geodata.reader import read_features
 
-# Avalanche Canada's files have two folder layouts, but the same style ids.
+# Avalanche Canada's files have two layouts of KML <Folder> elements, but the same style ids.
 RATINGS_BY_STYLE = {
     "zone_green_style": "simple",
     "zone_blue_style": "challenging",

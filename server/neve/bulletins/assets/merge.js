@@ -36,7 +36,7 @@ export function mergeValues(base, preferred, other) {
 
 /**
  * Field names hold positions. After a problem moves or the first date changes, one name means
- * different things in the two versions, so all the problems, or all the days, merge as one unit.
+ * different items in the two versions, so all the problems, or all the days, merge as one unit.
  */
 function createUnitSelector(changedNames) {
   const hasMovedProblems = changedNames.some(isProblemType);
