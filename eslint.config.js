@@ -41,7 +41,10 @@ module.exports = defineConfig([
   globalIgnores(['**/build/', '**/.venv/', '**/.expo/', 'dev/.data/', 'dist/', '**/*.d.ts']),
   expoConfig,
   {
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      // Metro turns a missing export into undefined, without an error.
+      'import/named': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-empty': 'error',
       // These rules parse every imported package. The bundlers report the same faults.
