@@ -62,7 +62,7 @@ test('labels peaks and contours in feet in imperial units', async ({ page }) => 
   await waitForMapIdle(page);
 
   expect(await listRenderedSymbols(page, 'peak')).toContain('Mont des Cirques\n4,003\u00A0ft');
-  expect(await listRenderedSymbols(page, 'contour-label')).toContain('3,281\u00A0ft');
+  expect(await listRenderedSymbols(page, 'contour-label')).toContain('2,625\u00A0ft');
 });
 
 test('draws the ATES classes only under their overlay', async ({ page }) => {

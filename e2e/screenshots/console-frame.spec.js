@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import { captureConsolePage } from '../support/console';
-import { waitForConsoleMap } from '../support/consoleRoutes';
 
 captureConsolePage('sign-in', ({ page }) => page.goto('/console/sign-in'));
 captureConsolePage('password-reset', ({ page }) => page.goto('/console/password/reset'));
@@ -30,10 +29,7 @@ captureConsolePage('invitation', async ({ page, openPage }) => {
 captureConsolePage('editors', 'editors/');
 captureConsolePage('audit-log', 'audit-log/');
 
-captureConsolePage('range', async ({ page, openPage }) => {
-  await openPage('range/');
-  await waitForConsoleMap(page);
-});
+captureConsolePage('range', 'range/');
 
 captureConsolePage('guide', 'guide/');
 captureConsolePage('guide-chapter', 'guide/chapters/new');

@@ -9,7 +9,7 @@ const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export { LOGINS };
 
 /** Text that creates an element or changes if any layer interprets it as HTML or as a template. */
-export const MARKUP = `<img src=x id=injected> "a" & 'b' {{7*7}} %(c)s`;
+export const MARKUP = `<img src=x id=injected> "a" & 'b' {{7*7}} %(x)s`;
 
 /** Signs in without the sign-in page, and opens /console/<path>. */
 export async function openConsole(page, path = '', options = {}) {
