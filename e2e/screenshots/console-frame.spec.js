@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureConsolePage } from '../support/console';
+import { waitForPreviewMap } from '../support/terrain';
 
 captureConsolePage('sign-in', ({ page }) => page.goto('/console/sign-in'));
 captureConsolePage('password-reset', ({ page }) => page.goto('/console/password/reset'));
@@ -29,7 +30,10 @@ captureConsolePage('invitation', async ({ page, openPage }) => {
 captureConsolePage('editors', 'editors/');
 captureConsolePage('audit-log', 'audit-log/');
 
-captureConsolePage('range', 'range/');
+captureConsolePage('range', async ({ page, openPage }) => {
+  await openPage('range/');
+  await waitForPreviewMap(page);
+});
 
 captureConsolePage('guide', 'guide/');
 captureConsolePage('guide-chapter', 'guide/chapters/new');
