@@ -2,13 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 import { openApp } from '../support/app';
-import { MARKUP, openConsole } from '../support/console';
+import { clickButton, MARKUP, openConsole } from '../support/console';
 
 const STAND_IN_URL = `${API_URL}/dev/external`;
-
-function clickButton(container, name) {
-  return container.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillSourceForm(page, standInPath) {
   await page.getByLabel('Name', { exact: true }).fill(MARKUP);
@@ -45,7 +41,7 @@ test('a tested and saved webcam appears in the app', async ({ page }) => {
 
   await openApp(page, { path: 'webcams' });
 
-  await expect(page.getByText(MARKUP)).toBeVisible();
+  await expect(page.getByText(MARKUP, { exact: true })).toBeVisible();
   await deleteSource(page, 'webcams');
 });
 

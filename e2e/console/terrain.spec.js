@@ -40,7 +40,7 @@ test('a previewed sector is built and offered in the app', async ({ page }) => {
   // The API caches its responses for a few seconds.
   await expect.poll(async () => (await page.request.get('/sectors')).text()).toContain('corner');
   await openApp(page, { path: 'offline-maps' });
-  await expect(page.getByText(MARKUP)).toBeVisible();
+  await expect(page.getByText(MARKUP, { exact: true })).toBeVisible();
 
   await page.goto('/console/sectors/corner');
   await clickButton(page, 'Delete');

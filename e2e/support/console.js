@@ -11,6 +11,10 @@ export { LOGINS };
 /** Text that creates an element or changes if any layer interprets it as HTML or as a template. */
 export const MARKUP = `<img src=x id=injected> "a" & 'b' {{7*7}} %(x)s`;
 
+export function clickButton(container, name) {
+  return container.getByRole('button', { name, exact: true }).click();
+}
+
 /** Signs in without the sign-in page, and opens /console/<path>. */
 export async function openConsole(page, path = '', options = {}) {
   const { language = 'en', login = LOGINS.administrator } = options;
