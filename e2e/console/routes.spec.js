@@ -2,14 +2,12 @@ import { expect, test } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 import { openApp } from '../support/app';
-import { MARKUP, openConsole, openSecondConsole } from '../support/console';
+import { clickButton, MARKUP, openConsole, openSecondConsole } from '../support/console';
 import { buildGpxFile, uploadLineFile } from '../support/consoleRoutes';
 import { waitForPreviewMap } from '../support/terrain';
 
 const PHOTO_PATH = 'dev/sample-range/webcams/frimas/12.webp';
 const OTHER_PHOTO_PATH = 'dev/sample-range/webcams/boree/12.webp';
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 async function createDraft(page, name) {
   await openConsole(page, 'routes/new');

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from '../support/app';
-import { MARKUP, openConsole, openSecondConsole } from '../support/console';
+import { clickButton, MARKUP, openConsole, openSecondConsole } from '../support/console';
 import {
   createRectangleFile,
   runWorkerDuringTests,
@@ -13,8 +13,6 @@ import {
 const CORNER_BOUNDS = [-63.16, 48.636, -63.145, 48.644];
 
 runWorkerDuringTests();
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 async function waitForBuild(page) {
   await expect(page.locator('#build h2')).toHaveText('The build is finished', { timeout: 240_000 });
