@@ -1,5 +1,6 @@
 """File storage in a local directory or an S3 bucket."""
 
+import os
 import shutil
 import tempfile
 from collections.abc import Iterator
@@ -36,6 +37,9 @@ class LocalStorage:
             staging_path = Path(staging_directory, key)
             with staging_path.open("wb") as destination:
                 shutil.copyfileobj(source, destination)
+                # The row that refers to the file survives a power failure, so its content must.
+                destination.flush()
+                os.fsync(destination.fileno())
             staging_path.replace(self.directory / key)
 
     def read_range(self, key: str, start: int, stop: int) -> Iterator[bytes]:
