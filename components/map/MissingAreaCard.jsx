@@ -16,6 +16,7 @@ import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import MapCard from './MapCard';
+import { MAX_MAP_FONT_SCALE } from './MapPill';
 import SectorDownloadAction from './SectorDownloadAction';
 
 // A sector holds whole tiles, which reach about this far beyond its bounds.
@@ -42,13 +43,17 @@ export default function MissingAreaCard() {
     <MapCard>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
             {t(`${textKey}.title`, { name: sector?.name })}
           </AppText>
           {isRequested ? (
             <SectorDetails sector={sector} stateName={stateName} />
           ) : (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+            >
               {t(isOnline ? 'map.missing.weakSignal' : `${textKey}.offline`)}
             </AppText>
           )}
