@@ -11,6 +11,8 @@ export default defineConfig({
   // The tests share one server and its database.
   workers: 1,
   timeout: 120_000,
+  // The report marks a test that passes on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {

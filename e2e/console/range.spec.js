@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { openApp } from '../support/app';
 import { LOGINS, MARKUP, openConsole, waitForApiText } from '../support/console';
+import { waitForPreviewMap } from '../support/terrain';
 
 const SAVED_MESSAGE = 'The settings are saved and published.';
 
@@ -15,6 +16,9 @@ test('publishes an emergency contact whose markup stays text in the app', async 
   await row.getByLabel('Telephone').fill('418 555-0199');
 
   await clickSave(page);
+  // A navigation that starts while the next page loads can be aborted.
+  await expect(page.getByText('The settings are saved and published.')).toBeVisible();
+  await waitForPreviewMap(page);
   await waitForApiText(page, '/range', '418 555-0199');
   await openApp(page, { path: 'emergency' });
 
